@@ -1,0 +1,41 @@
+// Latin letters that Unicode normalization does not decompose.
+const LETTER_REPLACEMENTS = {
+  ß: 'ss',
+  æ: 'ae',
+  ð: 'd',
+  ø: 'o',
+  þ: 'th',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  œ: 'oe',
+};
+const REPLACED_LETTERS = /[ßæðøþđħıłœ]/g;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['`´‘’ʼ]/g;
+const NON_ASCII = /[\u0080-\uffff]/;
+
+/** Lower-cases `text` and removes accents and apostrophes, for comparison and search. */
+export const foldText = text => {
+  const lowerCased = text.toLowerCase().replace(APOSTROPHES, '');
+  if (!NON_ASCII.test(lowerCased)) {
+    return lowerCased;
+  }
+  return lowerCased
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter]);
+};
+
+/** Returns a URL path segment, which is empty when `text` has no Latin letter or digit. */
+export const buildSlug = (text, maxLength = 60) =>
+  foldText(text)
+    .replace(/&/g, ' and ')
+    .replace(/[^a-z0-9]+/g, '-')
+    .slice(0, maxLength)
+    .replace(/^-|-$/g, '');
+
+/** Returns "1 note" or "3 notes". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
