@@ -1,0 +1,5 @@
+export const links = {
+  async openUrl(url) {
+    window.open(url, '_blank');
+  },
+};

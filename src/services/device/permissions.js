@@ -1,0 +1,18 @@
+import { Platform } from 'react-native';
+import {
+  openSettings,
+  PERMISSIONS,
+  request,
+  RESULTS,
+} from 'react-native-permissions';
+
+const CAMERA_PERMISSION = Platform.select({
+  android: PERMISSIONS.ANDROID.CAMERA,
+  ios: PERMISSIONS.IOS.CAMERA,
+});
+
+export const permissions = {
+  requestCamera: async () =>
+    (await request(CAMERA_PERMISSION)) === RESULTS.GRANTED,
+  openSettings: () => openSettings('application'),
+};
