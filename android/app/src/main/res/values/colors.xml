@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#336699</color>
+</resources>
