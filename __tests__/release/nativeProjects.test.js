@@ -1,0 +1,29 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { PROJECT_ROOT, readJson, readText } from './project.js';
+
+const { name: componentName } = readJson('app.json');
+
+test('Android starts the component named in app.json', () => {
+  expect(
+    readText('android/app/src/main/java/com/curbcard/app/MainActivity.kt'),
+  ).toContain(`getMainComponentName(): String = "${componentName}"`);
+});
+
+test('iOS starts the component named in app.json', () => {
+  expect(readText('ios/Curbcard/AppDelegate.swift')).toContain(
+    `withModuleName: "${componentName}"`,
+  );
+});
+
+test('Info.plist registers every font file', () => {
+  const expectedFonts = readdirSync(path.join(PROJECT_ROOT, 'src/assets/fonts'))
+    .filter(fileName => fileName.endsWith('.ttf'))
+    .map(fileName => `fonts/${fileName}`);
+
+  const registeredFonts = readText('ios/Curbcard/Info.plist').match(
+    /fonts\/.+\.ttf/g,
+  );
+
+  expect(new Set(registeredFonts)).toEqual(new Set(expectedFonts));
+});
