@@ -13,7 +13,7 @@ const DialogButton = ({ label, onPress }) => (
 
 /** A modal with Cancel and Done, for a picker that has no buttons of its own. */
 const PickerDialog = ({ title, onDone, onCancel, children }) => (
-  <Modal transparent aria-label={title} onRequestClose={onCancel}>
+  <Modal transparent aria-label="Picker" onRequestClose={onCancel}>
     <View style={styles.backdrop}>
       <View style={styles.dialog}>
         <Text role="heading" style={styles.title}>
