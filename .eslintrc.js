@@ -15,6 +15,7 @@ const APP_LAYERS = [
 const SERVER_LAYERS = [
   ['functions/index.js'],
   ['functions/staff'],
+  ['functions/context.js', 'functions/settings.js'],
   ['functions/site'],
   ['functions/features'],
   ['functions/gateways'],
@@ -43,6 +44,7 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
   rules: {
+    'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     'import/no-restricted-paths': [
       'error',
       {
@@ -73,7 +75,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.js', '*.jsx'],
+      files: ['*.js', '*.jsx', '*.mjs'],
       parser: 'espree',
       parserOptions: {
         ecmaVersion: 'latest',
@@ -100,7 +102,11 @@ module.exports = {
       },
     },
     {
-      files: ['*.config.js', '.*.js', '{functions,dev,bench,__tests__}/**'],
+      files: [
+        '*.config.{js,mjs}',
+        '.*.js',
+        '{functions,dev,bench,__tests__}/**',
+      ],
       excludedFiles: ['functions/{domain,client}/**'],
       env: { node: true },
     },

@@ -1,3 +1,5 @@
+import { listMatchKeys } from './contacts/details.js';
+
 /** Prefix of the record ids that only the server may create. */
 export const SERVER_ID_PREFIX = 'srv_';
 
@@ -300,3 +302,12 @@ export const buildTombstone = (record, now) => ({
   createdAt: record.createdAt,
   updatedAt: now,
 });
+
+/**
+ * Returns `record` with the fields that every write derives. A contact's `matchKeys`
+ * let the server find it by any phone or email with one indexed query.
+ */
+export const addDerivedFields = (collection, record) =>
+  collection === 'contacts' && !record.deleted
+    ? { ...record, matchKeys: listMatchKeys(record) }
+    : record;
