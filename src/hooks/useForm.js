@@ -1,0 +1,88 @@
+import { dequal } from 'dequal';
+import { useFormik } from 'formik';
+import { useEffect, useRef, useState } from 'react';
+import { UserError, getUserMessage } from '../../functions/domain/errors';
+import { useAccountData } from '../context/SessionContext';
+
+const pickFields = (values, fields) =>
+  Object.fromEntries(fields.map(field => [field, values[field]]));
+
+/** A draft holds only the changed fields, so the others follow the record while it waits. */
+const buildDraft = (baseValues, values) => {
+  const fields = Object.keys(values).filter(
+    field => !dequal(values[field], baseValues[field]),
+  );
+  return fields.length > 0
+    ? {
+        baseValues: pickFields(baseValues, fields),
+        values: pickFields(values, fields),
+      }
+    : null;
+};
+
+/**
+ * Formik, plus a draft that survives a restart when `draftKey` is given. `initialValues` are
+ * read once. `onSubmit(values, baseValues)` gets the values cast by `schema` and the values
+ * that editing began from. An error that it throws becomes `form.status`.
+ */
+export const useForm = ({
+  draftKey,
+  initialValues,
+  schema,
+  onSubmit,
+  clearsOnSubmit = false,
+}) => {
+  const drafts = useAccountData()?.drafts;
+  const [openingValues] = useState(initialValues);
+  const [restoredDraft, setRestoredDraft] = useState(() =>
+    draftKey ? drafts.getDraft(draftKey) : null,
+  );
+  const baseValuesRef = useRef({
+    ...openingValues,
+    ...restoredDraft?.baseValues,
+  });
+
+  const restartFrom = values => {
+    baseValuesRef.current = values;
+    setRestoredDraft(null);
+    formik.resetForm({ values });
+  };
+
+  const formik = useFormik({
+    initialValues: { ...openingValues, ...restoredDraft?.values },
+    validationSchema: schema,
+    validateOnBlur: false,
+    onSubmit: async (values, { setStatus }) => {
+      setStatus(undefined);
+      try {
+        await onSubmit(schema.cast(values), baseValuesRef.current);
+        drafts?.removeDraft(draftKey);
+        restartFrom(clearsOnSubmit ? openingValues : values);
+      } catch (error) {
+        if (!(error instanceof UserError)) {
+          console.error(error);
+        }
+        setStatus(getUserMessage(error));
+      }
+    },
+  });
+
+  const { values } = formik;
+  useEffect(() => {
+    if (!draftKey) {
+      return;
+    }
+    const draft = buildDraft(baseValuesRef.current, values);
+    if (draft) {
+      drafts.saveDraft(draftKey, draft);
+    } else {
+      drafts.removeDraft(draftKey);
+    }
+  }, [drafts, draftKey, values]);
+
+  return {
+    ...formik,
+    hasRestoredDraft: restoredDraft !== null,
+    discardDraft: () => restartFrom(openingValues),
+  };
+};
