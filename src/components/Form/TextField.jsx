@@ -1,0 +1,73 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, fonts } from '../../theme';
+import FieldFrame from './FieldFrame';
+import { getFieldState } from './getFieldState';
+import { inputStyles } from './inputStyles';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const INPUT_PROPS_BY_KIND = {
+  text: {},
+  multiline: { multiline: true, textAlignVertical: 'top' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', ...VERBATIM },
+  url: { inputMode: 'url', ...VERBATIM },
+  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  integer: { inputMode: 'numeric', selectTextOnFocus: true },
+  password: VERBATIM,
+};
+
+/** `kind` chooses the keyboard. `accessory` is a control inside the box. Other props go to TextInput. */
+const TextField = ({
+  form,
+  name,
+  label,
+  kind = 'text',
+  isRequired,
+  hint,
+  accessory,
+  style,
+  ...inputProps
+}) => {
+  const { value, error, setValue } = getFieldState(form, name);
+  return (
+    <FieldFrame
+      label={label}
+      isRequired={isRequired}
+      hint={hint}
+      error={error}
+      style={style}
+    >
+      <View style={[inputStyles.box, error && inputStyles.invalid]}>
+        <TextInput
+          aria-label={label}
+          value={value}
+          onChangeText={setValue}
+          placeholderTextColor={colors.secondaryText}
+          style={[styles.input, kind === 'multiline' && styles.multiline]}
+          {...INPUT_PROPS_BY_KIND[kind]}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: 6,
+    fontFamily: fonts.regular,
+    fontSize: 14,
+    color: colors.text,
+  },
+  multiline: { minHeight: 104, maxHeight: 220 },
+});
+
+export default TextField;

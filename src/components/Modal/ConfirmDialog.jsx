@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { getUserMessage } from '../../../functions/domain/errors';
+import { colors, tones } from '../../theme';
+import AppText from '../Ui/AppText';
+import Banner from '../Ui/Banner';
+import Button from '../Ui/Button';
+import ButtonRow from '../Ui/ButtonRow';
+
+/** Open while it is mounted. Awaits `onConfirm`, then calls `onClose`; an error is shown in place. */
+const ConfirmDialog = ({
+  icon: Icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onClose,
+  children,
+}) => {
+  const [isBusy, setIsBusy] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  const handleConfirm = async () => {
+    setIsBusy(true);
+    setErrorMessage(null);
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setErrorMessage(getUserMessage(error));
+      setIsBusy(false);
+    }
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ScrollView
+        style={styles.backdrop}
+        contentContainerStyle={styles.container}
+      >
+        <View style={styles.dialog}>
+          <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
+            <Icon
+              color={isDestructive ? colors.danger : colors.accent}
+              size={24}
+            />
+          </View>
+          <AppText
+            role="heading"
+            aria-level={1}
+            variant="title"
+            style={styles.centered}
+          >
+            {title}
+          </AppText>
+          <AppText color={colors.secondaryText} style={styles.centered}>
+            {message}
+          </AppText>
+          {children}
+          {errorMessage ? <Banner tone="red" text={errorMessage} /> : null}
+          <ButtonRow>
+            <Button
+              label={cancelLabel}
+              variant="outline"
+              disabled={isBusy}
+              onPress={onClose}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isBusy={isBusy}
+              onPress={handleConfirm}
+            />
+          </ButtonRow>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: 60,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 340,
+    gap: 12,
+    padding: 20,
+    borderRadius: 16,
+    backgroundColor: colors.card,
+  },
+  icon: {
+    alignSelf: 'center',
+    padding: 14,
+    borderRadius: 26,
+    backgroundColor: colors.accentTint,
+  },
+  destructiveIcon: { backgroundColor: tones.red.fill },
+  centered: { textAlign: 'center' },
+});
+
+export default ConfirmDialog;

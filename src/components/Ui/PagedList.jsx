@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import EmptyState from './EmptyState';
+import LoadState from './LoadState';
+
+const getRowId = row => row.id;
+
+const Separator = () => <View style={styles.separator} />;
+
+/**
+ * `list` is the result of `useRecordPages`, or just `{rows}`. `empty` is the props
+ * of the EmptyState. Use it in a Screen with `isScrollable={false}`.
+ */
+const PagedList = ({ list, renderRow, empty, header, ...flashListProps }) => {
+  const { rows, isLoading, error, hasMore, loadMore, retry } = list;
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getRowId}
+      renderItem={({ item }) => renderRow(item)}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        header ? <View style={styles.header}>{header}</View> : null
+      }
+      ListFooterComponent={
+        <LoadState
+          isLoading={isLoading || hasMore}
+          error={error}
+          onRetry={retry}
+        >
+          {rows.length === 0 && empty ? <EmptyState {...empty} /> : null}
+        </LoadState>
+      }
+      onEndReached={hasMore ? loadMore : undefined}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...flashListProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { padding: 12 },
+  header: { gap: 12, paddingBottom: 12 },
+  separator: { height: 8 },
+});
+
+export default PagedList;
