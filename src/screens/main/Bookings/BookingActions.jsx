@@ -1,0 +1,3 @@
+const BookingActions = () => null;
+
+export default BookingActions;

@@ -1,0 +1,3 @@
+const BookingRequestsPanel = () => null;
+
+export default BookingRequestsPanel;

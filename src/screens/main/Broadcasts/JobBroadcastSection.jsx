@@ -1,0 +1,3 @@
+const JobBroadcastSection = () => null;
+
+export default JobBroadcastSection;

@@ -1,0 +1,3 @@
+const ContactsScreen = () => null;
+
+export default ContactsScreen;

@@ -1,0 +1,3 @@
+const ContactRemovalActions = () => null;
+
+export default ContactRemovalActions;

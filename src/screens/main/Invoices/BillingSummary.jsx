@@ -1,0 +1,3 @@
+const BillingSummary = () => null;
+
+export default BillingSummary;

@@ -1,0 +1,3 @@
+const JobBillingSection = () => null;
+
+export default JobBillingSection;

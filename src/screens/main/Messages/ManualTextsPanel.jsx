@@ -1,0 +1,3 @@
+const ManualTextsPanel = () => null;
+
+export default ManualTextsPanel;

@@ -1,0 +1,3 @@
+const PaymentAccountSection = () => null;
+
+export default PaymentAccountSection;

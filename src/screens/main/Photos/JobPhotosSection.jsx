@@ -1,0 +1,3 @@
+const JobPhotosSection = () => null;
+
+export default JobPhotosSection;

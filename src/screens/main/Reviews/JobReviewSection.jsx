@@ -1,0 +1,3 @@
+const JobReviewSection = () => null;
+
+export default JobReviewSection;

@@ -1,0 +1,3 @@
+const SupportContactScreen = () => null;
+
+export default SupportContactScreen;
