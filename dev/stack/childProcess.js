@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { resolveProjectPath } from '../paths.js';
+
+// The first run of the Firebase CLI downloads the Firestore emulator.
+const STARTUP_TIMEOUT_MS = 5 * 60 * 1000;
+
+/**
+ * Starts a server process and returns `{ready, stop}`. `ready` resolves when a line of
+ * output contains `readyText`; later lines that match `logPattern` are printed.
+ */
+export const startChildProcess = ({
+  name,
+  command,
+  args,
+  env,
+  readyText,
+  logPattern = /./,
+}) => {
+  // In its own process group the child gets one SIGINT, from `stop`. A second
+  // one, from the terminal, would make the Firebase CLI exit without stopping Java.
+  const child = spawn(command, args, {
+    cwd: resolveProjectPath(),
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+    detached: true,
+  });
+  const exited = once(child, 'exit');
+  const startupLines = [];
+  let isReady = false;
+
+  const ready = new Promise((resolve, reject) => {
+    const handleLine = line => {
+      if (line.includes(readyText)) {
+        isReady = true;
+        resolve(startupLines);
+      } else if (!isReady) {
+        startupLines.push(line);
+      } else if (logPattern.test(line)) {
+        console.log(`[${name}] ${line}`);
+      }
+    };
+    createInterface(child.stdout).on('line', handleLine);
+    createInterface(child.stderr).on('line', handleLine);
+    const rejectStartup = () =>
+      reject(
+        new Error(
+          `The ${name} process did not start:\n${startupLines.join('\n')}`,
+        ),
+      );
+    exited.then(rejectStartup, reject);
+    setTimeout(rejectStartup, STARTUP_TIMEOUT_MS).unref();
+  });
+
+  return {
+    ready,
+    async stop() {
+      child.kill('SIGINT');
+      await exited;
+    },
+  };
+};
