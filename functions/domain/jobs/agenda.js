@@ -1,0 +1,48 @@
+import { addDays, getInstant, getWeekday } from '../dates.js';
+import { isBlockingJob } from './status.js';
+import { compareByStart, overlapsRange } from './times.js';
+
+export const DAYS_PER_WEEK = 7;
+
+export const listDates = (firstDate, dayCount) =>
+  Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+
+/** Returns the dates from Sunday to Saturday of the week that contains `date`. */
+export const listWeekDates = date =>
+  listDates(addDays(date, -getWeekday(date)), DAYS_PER_WEEK);
+
+/** Returns the range from the start of `firstDate` to the end of `lastDate`. */
+export const getDateRange = (firstDate, lastDate, timezone) => ({
+  start: getInstant(firstDate, 0, timezone),
+  end: getInstant(addDays(lastDate, 1), 0, timezone),
+});
+
+/**
+ * Returns `{date, jobs}` for each of the consecutive `dates`, without cancelled jobs.
+ * A job that spans days is listed on each of them.
+ */
+export const buildAgenda = (jobs, dates, timezone) => {
+  const range = getDateRange(dates[0], dates[dates.length - 1], timezone);
+  const jobsInRange = jobs
+    .filter(job => overlapsRange(job, range) && job.status !== 'cancelled')
+    .sort(compareByStart);
+  return dates.map(date => {
+    const dayRange = getDateRange(date, date, timezone);
+    return {
+      date,
+      jobs: jobsInRange.filter(job => overlapsRange(job, dayRange)),
+    };
+  });
+};
+
+/** Returns the confirmed jobs of `today`, and jobs of any date that are in progress. */
+export const listTodayJobs = (jobs, today, timezone) => {
+  const range = getDateRange(today, today, timezone);
+  return jobs
+    .filter(
+      job =>
+        job.status === 'in_progress' ||
+        (overlapsRange(job, range) && isBlockingJob(job)),
+    )
+    .sort(compareByStart);
+};
