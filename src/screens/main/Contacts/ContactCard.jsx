@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { formatPhone } from '../../../../functions/domain/phones';
+import AppText from '../../../components/Ui/AppText';
+import Avatar from '../../../components/Ui/Avatar';
+import Badge from '../../../components/Ui/Badge';
+import PendingBadge from '../../../components/Ui/PendingBadge';
+import Row from '../../../components/Ui/Row';
+import WrappingRow from '../../../components/Ui/WrappingRow';
+import { colors } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
+import CallButton from './CallButton';
+import { getContactBadge } from './stageDisplay';
+
+/** A list row. `excerpt` is the line that a search matched. `onSelect` gets the contact's id. */
+const ContactCard = ({ contact, excerpt, hasCallButton, onSelect }) => (
+  <Row
+    isCard
+    leading={<Avatar name={contact.name} />}
+    action={hasCallButton && <CallButton contact={contact} />}
+    onPress={() => onSelect(contact.id)}
+  >
+    <WrappingRow>
+      <AppText variant="rowTitle" numberOfLines={2}>
+        {contact.name}
+      </AppText>
+      <Badge {...getContactBadge(contact)} />
+      <PendingBadge record={contact} />
+    </WrappingRow>
+    <AppText variant="secondary" numberOfLines={1}>
+      {joinDetails(
+        formatPhone(contact.phone) || contact.email,
+        contact.company || contact.town,
+      )}
+    </AppText>
+    {excerpt ? (
+      <AppText variant="secondary" color={colors.accent} numberOfLines={2}>
+        {excerpt}
+      </AppText>
+    ) : null}
+  </Row>
+);
+
+export default memo(ContactCard);

@@ -1,0 +1,46 @@
+import { useEffect, useRef } from 'react';
+import Banner from '../../../components/Ui/Banner';
+import PagedList from '../../../components/Ui/PagedList';
+import {
+  useContactSearch,
+  useExcerptFinder,
+} from '../../../services/api/searchApi';
+import ContactCard from './ContactCard';
+
+/** The contacts that match `search`; see `useContactSearch`. Rows re-render unless `onSelect` is stable. */
+const ContactList = ({ search, empty, hasCallButtons = false, onSelect }) => {
+  const list = useContactSearch(search);
+  const getExcerpt = useExcerptFinder(search.query);
+  const listRef = useRef(null);
+
+  const searchKey = JSON.stringify(search);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
+
+  return (
+    <PagedList
+      ref={listRef}
+      list={list}
+      header={
+        list.isPartial && (
+          <Banner
+            tone="blue"
+            text="Still loading your contacts. More results may appear."
+          />
+        )
+      }
+      empty={!list.isPartial && empty}
+      renderRow={contact => (
+        <ContactCard
+          contact={contact}
+          excerpt={getExcerpt(contact)}
+          hasCallButton={hasCallButtons}
+          onSelect={onSelect}
+        />
+      )}
+    />
+  );
+};
+
+export default ContactList;

@@ -1,0 +1,89 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { getFieldState } from '../../../components/Form/getFieldState';
+import PickerBox from '../../../components/Form/PickerBox';
+import Sheet from '../../../components/Modal/Sheet';
+import IconButton from '../../../components/Ui/IconButton';
+import SearchBox from '../../../components/Ui/SearchBox';
+import { useContact } from '../../../services/api/contactsApi';
+import ContactList from './ContactList';
+import NewContactSheet from './NewContactSheet';
+
+const ContactPickerSheet = ({ onSelect, onClose }) => {
+  const [query, setQuery] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const startAdding = () => setIsAdding(true);
+  return (
+    <Sheet
+      title="Choose a contact"
+      isScrollable={false}
+      onClose={onClose}
+      toolbar={
+        <SearchBox
+          value={query}
+          onChangeText={setQuery}
+          action={
+            <IconButton
+              label="New contact"
+              icon={UserPlus}
+              variant="primary"
+              onPress={startAdding}
+            />
+          }
+        />
+      }
+    >
+      <ContactList
+        search={{ query }}
+        onSelect={onSelect}
+        empty={{
+          icon: Users,
+          title: 'Nobody found',
+          message: 'A name and a phone or email are enough to add them.',
+          action: { label: 'Add a new person', onPress: startAdding },
+        }}
+      />
+      {isAdding && (
+        <NewContactSheet
+          query={query}
+          onCreate={onSelect}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+/** The value is a contact id. `onChange(contactId)` runs after the value is set. */
+const ContactPickerField = ({ form, name, label, onChange }) => {
+  const { value, error, setValue } = getFieldState(form, name);
+  const { data: contact } = useContact(value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const handleSelect = contactId => {
+    setIsOpen(false);
+    setValue(contactId);
+    onChange?.(contactId);
+  };
+
+  return (
+    <>
+      <PickerBox
+        isRequired
+        label={label}
+        text={contact?.name ?? ''}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ContactPickerSheet
+          onSelect={handleSelect}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ContactPickerField;

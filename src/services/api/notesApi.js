@@ -1,0 +1,43 @@
+import {
+  buildCreateChange,
+  buildDeleteChange,
+  buildUpdateChange,
+} from '../../../functions/domain/sync/changes';
+import { createId } from '../../utils/createId';
+import { useSaveChanges } from './recordMutations';
+import { useRecordsBy } from './recordQueries';
+
+/** Returns the contact's pinned notes, newest first. */
+export const usePinnedNotes = contactId =>
+  useRecordsBy('notes', 'contactId', contactId).data.filter(
+    note => note.pinned,
+  );
+
+/** Takes `{contactId, note, values}`. `note` is the record as the user saw it, or undefined for a new one. */
+export const useSaveNote = () =>
+  useSaveChanges(({ contactId, note, values }) => [
+    note
+      ? buildUpdateChange('notes', note, values)
+      : buildCreateChange('notes', createId(), { contactId, ...values }),
+  ]);
+
+export const useDeleteNote = () =>
+  useSaveChanges(note => [buildDeleteChange('notes', note)]);
+
+/** A tombstone cannot be revived, so the note returns under a new id with its original date. */
+export const useRestoreNote = () =>
+  useSaveChanges(({ contactId, body, pinned, createdAt }) => [
+    buildCreateChange('notes', createId(), {
+      contactId,
+      body,
+      pinned,
+      createdAt,
+    }),
+  ]);
+
+/** Takes `{note, version, body}`: `note` keeps `body`, and its other `version` is deleted. */
+export const useResolveNoteVersions = () =>
+  useSaveChanges(({ note, version, body }) => [
+    buildUpdateChange('notes', note, { body }),
+    buildDeleteChange('notes', version),
+  ]);
