@@ -1,0 +1,69 @@
+import {
+  buildAlternation,
+  buildPhrasePattern,
+  buildWordPattern,
+  splitWords,
+} from './wordPatterns.js';
+
+const TITLES = splitWords('mr mrs ms miss mx dr rev jr sr ii iii the family');
+
+/** Names that a post about a job is likely to use as ordinary words. */
+const AMBIGUOUS_NAMES = splitWords(
+  `art bill black brown chase chip clay customer drew grant gray green jack
+   mark mason max may owner pat ray rich rod rose rusty sandy stone tenant
+   van white will wood`,
+);
+
+// Chinese, Japanese, Korean and Thai text has no space after a name.
+const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]/;
+const POSSESSIVE = '(?:e?s)?';
+const MIDDLE_INITIAL = '(?:[a-z] )?';
+
+const markInitial = letter => `${letter}initial`;
+
+/** Distinguishes the initials "A." and "I." from the words "a" and "I". */
+export const markAmbiguousInitials = text =>
+  text.replace(/\b[ai](?=\.\s*\p{L}{2})/giu, markInitial);
+
+const splitNameWords = name =>
+  splitWords(name).filter(word => !TITLES.includes(word));
+
+/** Returns the first word of each person in `name`: two for "Ann and Bo Example". */
+const listLeadingWords = name =>
+  name
+    .split(/&|\/|\band\b/i)
+    .map(part => splitNameWords(part).find(word => word.length > 1))
+    .filter(Boolean);
+
+/** Matches two of the name's `words` in either order, with any of its others between them. */
+const listPairPatterns = (leadingWord, otherWord, words) => {
+  const [leading, other] = [leadingWord, otherWord].map(buildWordPattern);
+  const middle = `(?:${buildAlternation([...new Set(words)])} ){0,3}`;
+  const initial = leadingWord[0].replace(/[ai]/, markInitial);
+  return [
+    buildPhrasePattern(leading, middle + MIDDLE_INITIAL + other + POSSESSIVE),
+    buildPhrasePattern(other, leading + POSSESSIVE),
+    buildPhrasePattern(`${initial} ${other}${POSSESSIVE}`),
+  ];
+};
+
+/** Returns patterns for the ways to write the full `name`. A first name alone matches none. */
+export const listNamePatterns = name => {
+  const bareName = name.replace(/\(.*?\)/g, ' ');
+  const words = splitNameWords(bareName);
+  const joinedName = words.join('');
+  if (joinedName.length < 2 || AMBIGUOUS_NAMES.includes(joinedName)) {
+    return [];
+  }
+  const wholeName = buildWordPattern(joinedName);
+  return [
+    UNSPACED_SCRIPT.test(joinedName)
+      ? wholeName
+      : buildPhrasePattern(wholeName + POSSESSIVE),
+    ...listLeadingWords(bareName).flatMap(leadingWord =>
+      words
+        .filter(word => word.length > 1 && ![leadingWord, 'and'].includes(word))
+        .flatMap(word => listPairPatterns(leadingWord, word, words)),
+    ),
+  ];
+};

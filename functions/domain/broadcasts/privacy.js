@@ -1,0 +1,33 @@
+import { listAddresses } from '../contacts/details.js';
+import { listAddressPatterns } from './addressPatterns.js';
+import { listNamePatterns, markAmbiguousInitials } from './namePatterns.js';
+import { splitWords } from './wordPatterns.js';
+
+const createMatcher = patterns => {
+  const expressions = patterns.map(pattern => new RegExp(pattern));
+  return text => {
+    const normalizedText = splitWords(text).join(' ');
+    return expressions.some(expression => expression.test(normalizedText));
+  };
+};
+
+/**
+ * Returns `findPrivateDetail(text)`, which gives 'full name' or 'street address' when
+ * `text` identifies the customer of `job`, and otherwise null. `contact` may be null.
+ */
+export const createPrivacyCheck = (job, contact) => {
+  const contactAddresses = contact ? listAddresses(contact) : [];
+  const addresses = new Set([
+    job.address,
+    ...contactAddresses.map(({ value }) => value),
+  ]);
+  const hasName = createMatcher(listNamePatterns(contact?.name ?? ''));
+  const hasAddress = createMatcher([...addresses].flatMap(listAddressPatterns));
+
+  return text => {
+    if (hasName(text) || hasName(markAmbiguousInitials(text))) {
+      return 'full name';
+    }
+    return hasAddress(text) ? 'street address' : null;
+  };
+};
