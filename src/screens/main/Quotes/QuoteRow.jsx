@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { getQuoteStatus } from '../../../../functions/domain/billing/quotes';
+import { formatDate } from '../../../../functions/domain/dates';
+import { useToday } from '../../../hooks/useToday';
+import DocumentRow from '../Billing/DocumentRow';
+
+const QuoteRow = ({ quote, isCard, showsContact }) => {
+  const navigation = useNavigation();
+  const status = getQuoteStatus(quote, useToday());
+  return (
+    <DocumentRow
+      kind="quote"
+      record={quote}
+      status={status}
+      dateText={
+        status === 'sent' ? `Valid until ${formatDate(quote.validUntil)}` : ''
+      }
+      isCard={isCard}
+      showsContact={showsContact}
+      onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
+    />
+  );
+};
+
+export default QuoteRow;
