@@ -1,4 +1,6 @@
+import { dueDate } from '../dates.js';
 import { computeBalance } from '../money.js';
+import { addTotals } from './documents.js';
 
 export const PAYMENT_METHOD_LABELS = {
   cash: 'Cash',
@@ -25,13 +27,14 @@ export const getPaymentStatus = ({ totalCents, amountPaidCents }) => {
   return amountPaidCents > 0 ? 'partially_paid' : 'sent';
 };
 
-/** Returns the owner fields, without totals, of a new invoice for `job`. `quote` may be null. */
-export const buildInvoiceFields = ({ job, quote, account }) => ({
-  contactId: job.contactId,
-  jobId: job.id,
-  title: job.title,
-  notes: '',
-  dueDate: null,
-  lines: quote?.lines ?? [],
-  taxRatePct: (quote ?? account).taxRatePct,
-});
+/** Returns the owner fields of an invoice for `job` issued at `issuedAt`. `quote` may be null. */
+export const buildInvoiceFields = ({ job, quote, account, issuedAt }) =>
+  addTotals({
+    contactId: job.contactId,
+    jobId: job.id,
+    title: job.title,
+    notes: '',
+    dueDate: dueDate(issuedAt, account.timezone),
+    lines: quote?.lines ?? [],
+    taxRatePct: (quote ?? account).taxRatePct,
+  });

@@ -1,1 +1,68 @@
-export default {};
+import * as logger from 'firebase-functions/logger';
+import * as yup from 'yup';
+import { AccountReader } from '../../db/AccountReader.js';
+import { isUnpaid } from '../../domain/billing/invoices.js';
+import { paymentSchema } from '../../domain/billing/schemas.js';
+import { UserError } from '../../domain/errors.js';
+import { applyPayment } from './applyPayment.js';
+import { setGatewayAccount } from './paymentAccount.js';
+
+/** Records cash or a check. The amount may exceed the balance. */
+const recordPayment = {
+  schema: paymentSchema,
+  async run(transaction, { invoiceId, ...fields }, { requestKey }) {
+    const invoice = await transaction.getRecord('invoices', invoiceId);
+    if (!isUnpaid(invoice)) {
+      throw new UserError('Nothing is due on this invoice');
+    }
+    applyPayment(transaction, invoice, { id: `srv_${requestKey}`, ...fields });
+  },
+};
+
+const getPaymentSetup = {
+  schema: yup.object(),
+  runInSteps: ({ gateways }) => ({ hasGateway: Boolean(gateways.payments) }),
+};
+
+/** Returns the `url` of the gateway's onboarding page. Only its signed event connects the account. */
+const connectPaymentAccount = {
+  schema: yup.object(),
+  async runInSteps({ firestore, gateways }, input, { accountId, requestKey }) {
+    if (!gateways.payments) {
+      throw new UserError("Online payments aren't set up on this service");
+    }
+    const reader = new AccountReader(firestore, accountId);
+    const { email, businessName } = await reader.getRecord(
+      'accounts',
+      accountId,
+    );
+    try {
+      return await gateways.payments.createConnection({
+        idempotencyKey: requestKey,
+        accountId,
+        email,
+        businessName,
+      });
+    } catch (error) {
+      logger.warn(error.message);
+      throw new UserError(
+        "The payment service isn't answering. Try again in a few minutes.",
+        'unavailable',
+      );
+    }
+  },
+};
+
+const disconnectPaymentAccount = {
+  schema: yup.object(),
+  run: transaction => setGatewayAccount(transaction, null),
+};
+
+export default {
+  commands: {
+    recordPayment,
+    getPaymentSetup,
+    connectPaymentAccount,
+    disconnectPaymentAccount,
+  },
+};
