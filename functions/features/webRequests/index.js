@@ -1,1 +1,3 @@
-export default {};
+import { attachDueSubmissions } from './attachSubmission.js';
+
+export default { sweepTasks: [attachDueSubmissions] };

@@ -1,0 +1,80 @@
+// Middleware that resolves a URL to an account. Both loaders set these `response.locals`:
+// `reader` (an AccountReader), `account` (its record, with a valid `timezone`) and
+// `business` (see views/businessView.js), from which the layout takes its branding.
+import { AccountReader } from '../db/AccountReader.js';
+import { getAccountTimezone } from '../domain/accountTimezone.js';
+import { isAllowedSlug } from '../domain/slugs.js';
+import { findLink } from '../features/links/links.js';
+import { buildBusinessView } from './views/businessView.js';
+import { PageError } from './errors.js';
+import { setPrivateHeaders } from './security.js';
+
+const readAccountLocals = async (context, accountId) => {
+  const reader = new AccountReader(context.firestore, accountId);
+  const [account, page, availability] = await Promise.all([
+    reader.getRecord('accounts', accountId),
+    reader.getRecord('businessPages', accountId),
+    reader.queryRecords('availability'),
+  ]);
+  account.timezone = getAccountTimezone(account);
+  const business = buildBusinessView(context.settings.siteUrl, {
+    account,
+    page,
+    availability,
+  });
+  return { reader, account, availability, business };
+};
+
+/**
+ * For routes with a `:token`. Also sets `response.locals.link`, which is active or replaced.
+ * An unknown or void link is 404, and so is an inactive account's unless `allowInactive` is set.
+ */
+export const loadLink =
+  (context, kind, { allowInactive = false } = {}) =>
+  async (request, response, next) => {
+    setPrivateHeaders(response);
+    const link = await findLink(context, kind, request.params.token);
+    const locals =
+      link &&
+      link.status !== 'void' &&
+      (await readAccountLocals(context, link.accountId));
+    if (!locals || (locals.account.status !== 'active' && !allowInactive)) {
+      throw new PageError(404, {
+        title: 'This link no longer works',
+        message: 'Ask the business that sent it for a new one.',
+      });
+    }
+    Object.assign(response.locals, locals, { link });
+    next();
+  };
+
+/**
+ * Mounted once on `/:slug`, before every public page. Also sets `response.locals.availability`.
+ * An old or capitalized slug is redirected; an unpublished or inactive business is 404.
+ */
+export const loadBusiness = context => async (request, response, next) => {
+  const slug = request.params.slug.toLowerCase();
+  const accountId =
+    isAllowedSlug(slug) &&
+    (await context.firestore.collection('slugs').doc(slug).get()).get(
+      'accountId',
+    );
+  const locals = accountId && (await readAccountLocals(context, accountId));
+  if (!locals || !locals.business.isPublic) {
+    throw new PageError(404);
+  }
+  if (request.params.slug !== locals.business.slug) {
+    const childUrl = request.originalUrl.slice(request.baseUrl.length);
+    // 308 keeps the body of a form that was opened before the slug changed. The redirect
+    // is not cached, because a business that takes its old slug back would cause a loop.
+    response
+      .set('Cache-Control', 'no-cache')
+      .redirect(
+        request.method === 'POST' ? 308 : 301,
+        `${locals.business.url}${childUrl}`,
+      );
+    return;
+  }
+  Object.assign(response.locals, locals);
+  next();
+};
