@@ -7,6 +7,7 @@ import {
 } from '../../domain/pageMetadata.js';
 import { formatPhone, getDialableNumber } from '../../domain/phones.js';
 import { listTrades } from '../../domain/trades.js';
+import { buildHoursView } from './hoursView.js';
 import { buildImageView } from './imageView.js';
 
 const MAX_INITIAL_COUNT = 2;
@@ -32,6 +33,7 @@ const parseHttpsUrl = text => {
 /** The allow-list of what a visitor may learn about a business. */
 export const buildBusinessView = (siteUrl, { account, page, availability }) => {
   const isPublic = page.published && account.status === 'active';
+  const hours = buildHoursView(availability);
   return {
     isPublic,
     slug: page.slug,
@@ -52,6 +54,7 @@ export const buildBusinessView = (siteUrl, { account, page, availability }) => {
     // /media serves these only while the page is public.
     logo: isPublic ? buildImageView(siteUrl, page.logoKey) : null,
     cover: isPublic ? buildImageView(siteUrl, page.coverKey) : null,
-    isBookable: availability.some(({ closed }) => !closed),
+    hours,
+    isBookable: hours.length > 0,
   };
 };
