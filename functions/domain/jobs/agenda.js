@@ -46,3 +46,12 @@ export const listTodayJobs = (jobs, today, timezone) => {
     )
     .sort(compareByStart);
 };
+
+/** Returns the blocking jobs that overlap `range`, without the job whose id is `range.id`. */
+export const listOverlappingJobs = (jobs, range) =>
+  jobs
+    .filter(
+      job =>
+        overlapsRange(job, range) && isBlockingJob(job) && job.id !== range.id,
+    )
+    .sort(compareByStart);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import AppText from '../../../components/Ui/AppText';
 import PendingBadge from '../../../components/Ui/PendingBadge';
 import Row from '../../../components/Ui/Row';
-import { useJobContact } from '../../../services/api/jobsApi';
+import { useContact } from '../../../services/api/contactsApi';
 import { joinDetails } from '../../../utils/joinDetails';
 import JobStatusBadge from './JobStatusBadge';
 import { useJobTimeText } from './useJobTimeText';
@@ -10,7 +10,7 @@ import { useJobTimeText } from './useJobTimeText';
 /** Opens `job`. `impliedDate` is a date that the list already shows, so the row omits it. */
 const JobRow = ({ job, isCard = false, showsContact = false, impliedDate }) => {
   const navigation = useNavigation();
-  const { data: contact } = useJobContact(job);
+  const { data: contact } = useContact(job.contactId);
   const timeText = useJobTimeText(job, impliedDate);
   const details = joinDetails(
     showsContact && contact?.name,

@@ -1,0 +1,65 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import {
+  isBookingRequest,
+  isOpenJob,
+} from '../../../../functions/domain/jobs/status';
+import IconButton from '../../../components/Ui/IconButton';
+import MissingRecordScreen from '../../../components/Ui/MissingRecordScreen';
+import Panel from '../../../components/Ui/Panel';
+import Screen from '../../../components/Ui/Screen';
+import { useJob } from '../../../services/api/jobsApi';
+import BookingActions from '../Bookings/BookingActions';
+import BookingDetailsCard from '../Bookings/BookingDetailsCard';
+import JobBroadcastSection from '../Broadcasts/JobBroadcastSection';
+import ContactRow from '../Contacts/ContactRow';
+import JobBillingSection from '../Invoices/JobBillingSection';
+import PinnedNotes from '../Notes/PinnedNotes';
+import JobPhotosSection from '../Photos/JobPhotosSection';
+import JobReviewSection from '../Reviews/JobReviewSection';
+import CancelJobButton from './CancelJobButton';
+import JobActions from './JobActions';
+import JobLocationCard from './JobLocationCard';
+import JobNotesPanel from './JobNotesPanel';
+import JobSummaryCard from './JobSummaryCard';
+
+const JobDetailScreen = ({ navigation, route }) => {
+  const { data: job } = useJob(route.params.jobId);
+  if (!job) {
+    return <MissingRecordScreen title="Job" />;
+  }
+  const isRequest = isBookingRequest(job);
+  const openForm = () => navigation.navigate('JobForm', { jobId: job.id });
+
+  return (
+    <Screen
+      title="Job"
+      headerAction={
+        <IconButton
+          label="Edit job"
+          icon={Pencil}
+          variant="outline"
+          onPress={openForm}
+        />
+      }
+      footer={
+        isRequest ? <BookingActions job={job} /> : <JobActions job={job} />
+      }
+    >
+      <JobSummaryCard job={job} onSchedule={openForm} />
+      <JobBroadcastSection job={job} />
+      <Panel>
+        <ContactRow contactId={job.contactId} />
+      </Panel>
+      <PinnedNotes contactId={job.contactId} />
+      <BookingDetailsCard job={job} />
+      <JobLocationCard job={job} />
+      <JobPhotosSection job={job} />
+      <JobNotesPanel job={job} />
+      <JobBillingSection job={job} />
+      <JobReviewSection job={job} />
+      {isOpenJob(job) && !isRequest && <CancelJobButton job={job} />}
+    </Screen>
+  );
+};
+
+export default JobDetailScreen;
