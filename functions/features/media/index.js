@@ -1,1 +1,3 @@
-export default {};
+import { removeUnusedImages } from './removeUnusedImages.js';
+
+export default { sweepTasks: [removeUnusedImages] };

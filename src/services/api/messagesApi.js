@@ -1,0 +1,34 @@
+import { useContactLinks } from '../../hooks/useContactLinks';
+import { showErrorToast } from '../../utils/toast';
+import { useCommand } from './recordMutations';
+import { useRecordsBy } from './recordQueries';
+
+/** Returns the newest message about the record with `recordId`, or null. */
+export const useLatestMessage = recordId =>
+  useRecordsBy('messages', 'recordId', recordId).data[0] ?? null;
+
+/** `data` is the texts that wait for the Pro to send them, newest first. */
+export const useManualTexts = () =>
+  useRecordsBy('messages', 'status', 'manual');
+
+/**
+ * Returns `async (message)`, which opens the phone's Messages with the text and records it
+ * as sent. A failure is shown as a toast and leaves the message waiting.
+ */
+export const useSendManualText = () => {
+  const { sendText } = useContactLinks();
+  const { mutateAsync } = useCommand('resolveManualMessage');
+  return async ({ id, to, manualText }) => {
+    if (await sendText(to, manualText)) {
+      await mutateAsync({ messageId: id, status: 'sent' }).catch(
+        showErrorToast,
+      );
+    }
+  };
+};
+
+/** Returns `async (message)`, which closes a waiting text without sending it. */
+export const useDismissManualText = () => {
+  const { mutateAsync } = useCommand('resolveManualMessage');
+  return ({ id }) => mutateAsync({ messageId: id, status: 'cancelled' });
+};
