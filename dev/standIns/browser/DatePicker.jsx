@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { formatInstant, MINUTE_MS } from '../../../functions/domain/dates.js';
 import PickerDialog from '../../../src/services/device/DatePicker/PickerDialog.jsx';
-import { convertDateToValue } from '../../../src/services/device/DatePicker/pickerValue.js';
 import { fonts } from '../../../src/theme/index.js';
 
 const INPUT_STYLE = {
@@ -16,7 +15,6 @@ const formatInputValue = (mode, value) =>
 
 const DatePicker = ({ mode, title, value, onConfirm, onCancel }) => {
   const inputRef = useRef(null);
-  const initialValue = value ?? convertDateToValue(mode, new Date());
 
   const handleDone = () => {
     const input = inputRef.current;
@@ -34,7 +32,7 @@ const DatePicker = ({ mode, title, value, onConfirm, onCancel }) => {
         required
         type={mode}
         aria-label={title}
-        defaultValue={formatInputValue(mode, initialValue)}
+        defaultValue={formatInputValue(mode, value)}
         style={INPUT_STYLE}
       />
     </PickerDialog>

@@ -8,12 +8,12 @@ const PlatformDatePicker = Platform.select({
   ios: IosDatePicker,
 });
 
-/** Open while mounted. A null `value` starts at the current date or time. */
-const DatePicker = ({ mode, title, value = null, onConfirm, onCancel }) => (
+/** Open while mounted. See pickerValue.js for the format of `value`. */
+const DatePicker = ({ mode, title, value, onConfirm, onCancel }) => (
   <PlatformDatePicker
     mode={mode}
     title={title}
-    initialDate={value === null ? new Date() : convertValueToDate(mode, value)}
+    initialDate={convertValueToDate(mode, value)}
     onConfirm={date => onConfirm(convertDateToValue(mode, date))}
     onCancel={onCancel}
   />
