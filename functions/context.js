@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createEmailGateway } from './gateways/email.js';
+import { createMediaBytesGateway } from './gateways/mediaBytes.js';
 import { createPaymentGateway } from './gateways/payments.js';
 import { createSmsGateway } from './gateways/sms.js';
 import { readSettings } from './settings.js';
@@ -13,12 +14,14 @@ export const createContext = environment => {
     { projectId: settings.projectId },
     settings.projectId,
   );
+  const firestore = getFirestore(app);
   return {
     settings,
     auth: getAuth(app),
-    firestore: getFirestore(app),
+    firestore,
     gateways: {
       email: createEmailGateway(settings.email),
+      mediaBytes: createMediaBytesGateway(firestore),
       sms: settings.sms && createSmsGateway(settings.sms),
       payments: settings.payments && createPaymentGateway(settings.payments),
     },

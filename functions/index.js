@@ -1,6 +1,7 @@
 import { onInit } from 'firebase-functions/v2/core';
 import {
   onDocumentCreated,
+  onDocumentUpdated,
   onDocumentWritten,
 } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall, onRequest } from 'firebase-functions/v2/https';
@@ -11,6 +12,7 @@ import { createContext } from './context.js';
 import { UserError, getUserMessage } from './domain/errors.js';
 import { runCommand } from './features/commands/runCommand.js';
 import { handleJobChange } from './features/jobs/handleJobChange.js';
+import { handlePhotoChange } from './features/media/handlePhotoChange.js';
 import { deliverMessage } from './features/messages/deliverMessage.js';
 import { getClientAddress } from './features/rateLimits/rateLimits.js';
 import { runSweep } from './features/sweep.js';
@@ -59,6 +61,17 @@ export const command = onCall(
 export const onJobWritten = onDocumentWritten(
   { document: 'jobs/{id}', retry: true },
   ({ params, data }) => handleJobChange(context, params.id, data.after.data()),
+);
+
+export const onPhotoUpdated = onDocumentUpdated(
+  { document: 'photos/{id}', retry: true },
+  ({ params, data }) =>
+    handlePhotoChange(
+      context,
+      params.id,
+      data.before.data(),
+      data.after.data(),
+    ),
 );
 
 export const onOutboxEntryCreated = onDocumentCreated(

@@ -16,6 +16,8 @@ const parseInstant = (instant, timezone) =>
 const parseDate = (date, timezone = 'utc') =>
   DateTime.fromISO(date, { zone: timezone, locale: LOCALE });
 
+export const getDeviceTimezone = () => DateTime.local().zoneName;
+
 export const isValidTimezone = timezone => IANAZone.isValidZone(timezone);
 
 export const isValidDate = date =>
