@@ -40,6 +40,10 @@
         display: flex;
         height: 100%;
       }
+      /* As on a phone, the controls of a covered screen cannot take focus. */
+      [aria-hidden='true'] :is(a, button, input, textarea, [tabindex]) {
+        visibility: hidden;
+      }
       @media (min-width: 600px) {
         body {
           width: 390px;
