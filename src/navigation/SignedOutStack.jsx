@@ -1,12 +1,12 @@
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
-import SupportContactScreen from '../screens/main/Support/SupportContactScreen';
+import SignedOutContactScreen from '../screens/auth/SignedOutContactScreen';
 import RouteStack from './RouteStack';
 
 const ROUTES = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'PasswordReset', component: PasswordResetScreen },
-  { name: 'SupportContact', component: SupportContactScreen },
+  { name: 'SupportContact', component: SignedOutContactScreen },
 ];
 
 const SignedOutStack = () => <RouteStack routes={ROUTES} />;

@@ -2,14 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { UserError } from '../../domain/errors.js';
 
+export const findAccountIdByEmail = async (context, email) => {
+  const { users } = await context.auth.getUsers([
+    { email: email.trim().toLowerCase() },
+  ]);
+  return users[0]?.uid ?? null;
+};
+
 export const getAccountIdByEmail = async (context, email) => {
-  try {
-    return (await context.auth.getUserByEmail(email.trim())).uid;
-  } catch (error) {
-    throw error.code === 'auth/user-not-found'
-      ? new UserError(`No account has the email ${email}`, 'not-found')
-      : error;
+  const accountId = await findAccountIdByEmail(context, email);
+  if (!accountId) {
+    throw new UserError(`No account has the email ${email}`, 'not-found');
   }
+  return accountId;
 };
 
 /** `status` is active or inactive. */

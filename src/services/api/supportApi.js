@@ -1,0 +1,11 @@
+import { useCommand, useSignedOutCommand } from './recordMutations';
+import { useRecordPages } from './recordQueries';
+
+/** The chat thread, newest first. */
+export const useSupportMessages = () =>
+  useRecordPages({ name: 'supportMessages', collection: 'supportMessages' });
+
+export const useSendSupportMessage = () => useCommand('sendSupportMessage');
+
+export const useSendSignedOutSupportMessage = () =>
+  useSignedOutCommand('sendSignedOutSupportMessage');
