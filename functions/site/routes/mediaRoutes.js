@@ -14,7 +14,6 @@ import { createOwnerMediaRouter } from './ownerMediaRoutes.js';
 // A key is written once, so one constant ETag is valid for every URL.
 const PUBLIC_HEADERS = {
   'Cache-Control': 'public, no-cache',
-  'Cross-Origin-Resource-Policy': 'cross-origin',
   ETag: 'W/"1"',
 };
 

@@ -1,1 +1,3 @@
-export default [];
+import ReviewsScreen from '../../screens/main/Reviews/ReviewsScreen';
+
+export default [{ name: 'Reviews', component: ReviewsScreen }];

@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { buildMediaKey } from '../../../functions/domain/media';
+import { buildDeleteChange } from '../../../functions/domain/sync/changes';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountData } from '../../context/SessionContext';
 import { useUploadQueue } from '../../context/UploadContext';
 import { createId } from '../../utils/createId';
 import { queryKeys } from './queryKeys';
+import { useSaveChanges } from './recordMutations';
 
 const RELOAD_INTERVAL_MS = 10000;
 
@@ -75,5 +77,17 @@ export const useDiscardImage = () => {
     } catch (error) {
       console.warn(`Image ${key} was not removed`, error);
     }
+  };
+};
+
+/** Returns `async ()`, which deletes `record` and then its image `key`. */
+export const useDeleteWithImage = (collection, record, key) => {
+  const discardImage = useDiscardImage();
+  const { mutateAsync } = useSaveChanges(() => [
+    buildDeleteChange(collection, record),
+  ]);
+  return async () => {
+    await mutateAsync();
+    discardImage(key);
   };
 };

@@ -9,7 +9,7 @@ import { describeDelivery } from './describeDelivery';
 import TextThisButton from './TextThisButton';
 
 /** A card with the delivery state of the latest message about a record. */
-const DeliveryStatus = ({ recordId, title: cardTitle }) => {
+const DeliveryStatus = ({ recordId, title: cardTitle, failureHint }) => {
   const { timezone } = useAccount();
   const message = useLatestMessage(recordId);
   if (!message) {
@@ -24,6 +24,9 @@ const DeliveryStatus = ({ recordId, title: cardTitle }) => {
         <AppText variant="secondary">{detail}</AppText>
       </WrappingRow>
       {message.status === 'manual' && <TextThisButton message={message} />}
+      {message.status === 'failed' && failureHint ? (
+        <AppText variant="secondary">{failureHint}</AppText>
+      ) : null}
     </Card>
   );
 };

@@ -1,0 +1,4 @@
+export const PHOTO_KINDS = [
+  { value: 'before', label: 'Before' },
+  { value: 'after', label: 'After' },
+];
