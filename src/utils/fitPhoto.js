@@ -1,12 +1,13 @@
 import { UserError } from '../../functions/domain/errors';
-
-const MAX_LONG_SIDE_PX = 1600;
-const MAX_BYTES = 1000000;
+import {
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_SIDE_PX,
+} from '../../functions/domain/media';
 
 // Tried in order. Quality drops before resolution does.
 const ENCODING_ATTEMPTS = [
-  { longSidePx: MAX_LONG_SIDE_PX, quality: 0.8 },
-  { longSidePx: MAX_LONG_SIDE_PX, quality: 0.6 },
+  { longSidePx: MAX_IMAGE_SIDE_PX, quality: 0.8 },
+  { longSidePx: MAX_IMAGE_SIDE_PX, quality: 0.6 },
   { longSidePx: 1200, quality: 0.6 },
   { longSidePx: 800, quality: 0.6 },
 ];
@@ -41,7 +42,7 @@ export const fitPhoto = async (uprightSize, encodeJpeg) => {
   for (const { longSidePx, quality } of ENCODING_ATTEMPTS) {
     const size = scaleDown(uprightSize, longSidePx);
     const base64 = await encodeJpeg({ ...size, quality });
-    if (getByteCount(base64) <= MAX_BYTES) {
+    if (getByteCount(base64) <= MAX_IMAGE_BYTES) {
       return { base64, ...size };
     }
   }
