@@ -74,8 +74,11 @@ test('chat opens at the latest message and pages by 50', async ({
   await openMoreEntry(page, account, 'Chat');
   await expect(getText(page, 'Line 50.')).toBeInViewport();
   await expectNoAxeViolations(page);
-  await getButton(page, 'Earlier messages').click();
-  await expect(getText(page, 'Line 0.')).toBeVisible();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect(await getText(page, 'Line 0.').count()).toBe(1);
+  }).toPass();
 });
 
 test('the contact form emails support from the account', async ({

@@ -62,6 +62,7 @@ const Sheet = ({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              tabIndex={0}
               contentContainerStyle={styles.content}
             >
               {children}

@@ -34,6 +34,7 @@ const PagedList = ({ list, renderRow, empty, header, ...flashListProps }) => {
       onEndReached={hasMore ? loadMore : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       {...flashListProps}

@@ -54,6 +54,7 @@ const Screen = ({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}

@@ -1,8 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useMemo } from 'react';
 import { chatMessageSchema } from '../../../../functions/domain/support';
 import MessageComposer from '../../../components/Form/MessageComposer';
-import Button from '../../../components/Ui/Button';
 import PagedList from '../../../components/Ui/PagedList';
 import Screen from '../../../components/Ui/Screen';
 import { useForm } from '../../../hooks/useForm';
@@ -12,14 +10,8 @@ import {
 } from '../../../services/api/supportApi';
 import ChatBubble from './ChatBubble';
 
-const FOLLOW_LATEST_MESSAGE = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-};
-
 const ChatScreen = () => {
-  const { rows, hasMore, loadMore, ...loadState } = useSupportMessages();
-  const oldestFirst = useMemo(() => [...rows].reverse(), [rows]);
+  const list = useSupportMessages();
   const sendMessage = useSendSupportMessage();
   const form = useForm({
     draftKey: 'chat',
@@ -37,18 +29,9 @@ const ChatScreen = () => {
       footer={<MessageComposer form={form} name="body" />}
     >
       <PagedList
-        list={{ ...loadState, rows: oldestFirst }}
+        list={list}
+        inverted={list.rows.length > 0}
         renderRow={message => <ChatBubble message={message} />}
-        header={
-          hasMore && (
-            <Button
-              label="Earlier messages"
-              variant="tinted"
-              onPress={loadMore}
-            />
-          )
-        }
-        maintainVisibleContentPosition={FOLLOW_LATEST_MESSAGE}
         empty={{
           icon: MessagesSquare,
           title: 'Ask us anything',
