@@ -4,25 +4,20 @@ import { createHash } from 'node:crypto';
 import { DAY_MS } from '../../domain/dates.js';
 import { UserError } from '../../domain/errors.js';
 import { MAX_IMAGE_BYTES, parseMediaKey } from '../../domain/media.js';
-import {
-  createMediaBytesGateway,
-  getMediaId,
-} from '../../gateways/mediaBytes.js';
+import { getMediaId } from '../../gateways/mediaBytes.js';
 import { encodeOriginal, encodeVariant } from './encodeImage.js';
 
 export const USAGE_CHECK_INTERVAL_MS = 30 * DAY_MS;
 const ORIGINAL_FILE_NAME = 'original.jpeg';
-
-const getGateway = context => createMediaBytesGateway(context.firestore);
 
 const getMediaReference = (context, key) =>
   context.firestore.collection('media').doc(getMediaId(key));
 
 /** Writes a file, and removes it again if the image was removed in the meantime. */
 const writeFile = async (context, key, fileName, bytes) => {
-  await getGateway(context).writeFile(key, fileName, bytes);
+  await context.gateways.mediaBytes.writeFile(key, fileName, bytes);
   if ((await getMediaReference(context, key).get()).get('deleted')) {
-    await getGateway(context).removeFiles(key);
+    await context.gateways.mediaBytes.removeFiles(key);
   }
 };
 
@@ -67,13 +62,13 @@ export const removeImage = async (context, key) => {
     deleted: true,
     checkAt: context.getNow(),
   });
-  await getGateway(context).removeFiles(key);
+  await context.gateways.mediaBytes.removeFiles(key);
   await reference.update({ checkAt: null });
 };
 
 /** Returns the stored JPEG, or null. */
 export const readOriginal = (context, key) =>
-  getGateway(context).readFile(key, ORIGINAL_FILE_NAME);
+  context.gateways.mediaBytes.readFile(key, ORIGINAL_FILE_NAME);
 
 /**
  * Returns the bytes of `variant`, `{width, format, aspectRatio, fit}`, or null when `key`
@@ -82,7 +77,7 @@ export const readOriginal = (context, key) =>
  */
 export const readVariant = async (context, key, variant) => {
   const fileName = `${variant.width}.${variant.format}`;
-  const storedBytes = await getGateway(context).readFile(key, fileName);
+  const storedBytes = await context.gateways.mediaBytes.readFile(key, fileName);
   if (storedBytes) {
     return storedBytes;
   }
