@@ -1,12 +1,21 @@
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { isValidEmail } from '../fields.js';
 import { DEFAULT_COUNTRY, formatPhone } from '../phones.js';
-import { getEmailKey, getPhoneKey, listMatchKeys } from './details.js';
+import { foldText } from '../text.js';
+import {
+  getEmailKey,
+  getPhoneKey,
+  listAddresses,
+  listEmails,
+  listPhones,
+} from './details.js';
 
 const EMAIL_CANDIDATE = /\w[\w.%+'-]{0,63}@[\w-]+(\.[\w-]+)+/g;
 // Seven-digit numbers and unassigned area codes, which libphonenumber does not report.
 const US_PHONE_CANDIDATE =
   /(\(\d{3}\) ?|\b\d{3}[ .-])?\b\d{3}[ .-]\d{4}\b|\b\d{10}\b/;
+const WORD = /[a-z]{2,}/gi;
+const MIN_MESSAGE_WORD_COUNT = 2;
 const INTRODUCTION =
   /\b(?:[Tt]his is|[Mm]y name is) ([A-ZÀ-Þ][A-Za-zÀ-ž'’-]+(?: [A-ZÀ-Þ][A-Za-zÀ-ž'’-]+)?)/;
 
@@ -34,19 +43,68 @@ export const convertQueryToFields = query => {
   return /^[\d\s()+.-]+$/.test(query) ? { phone: query } : { name: query };
 };
 
-/** Returns the fields that add the typed details to `contact`, without replacing or repeating any. */
-export const getAddedDetailFields = (contact, { phone, email }) => {
-  const knownKeys = listMatchKeys(contact);
-  const getFields = (value, key, primaryField, listField) => {
-    if (!value || knownKeys.includes(key)) {
-      return {};
+const DETAIL_TYPES = [
+  {
+    field: 'phone',
+    labelField: 'phoneLabel',
+    listField: 'morePhones',
+    listDetails: listPhones,
+    getKey: getPhoneKey,
+  },
+  {
+    field: 'email',
+    labelField: 'emailLabel',
+    listField: 'moreEmails',
+    listDetails: listEmails,
+    getKey: getEmailKey,
+  },
+  {
+    field: 'address',
+    labelField: 'addressLabel',
+    listField: 'moreAddresses',
+    listDetails: listAddresses,
+    getKey: foldText,
+  },
+];
+
+/** Returns the fields that add the `typed` details to `contact`, without replacing or repeating any. */
+export const getAddedDetailFields = (contact, typed) => {
+  const fields = Object.fromEntries(
+    ['company', 'source', 'town']
+      .filter(field => typed[field] && !contact[field])
+      .map(field => [field, typed[field]]),
+  );
+  for (const {
+    field,
+    labelField,
+    listField,
+    listDetails,
+    getKey,
+  } of DETAIL_TYPES) {
+    const knownKeys = listDetails(contact).map(({ value }) => getKey(value));
+    const added = listDetails(typed).filter(
+      ({ value }) => value && !knownKeys.includes(getKey(value)),
+    );
+    if (added.length > 0 && !contact[field]) {
+      const { value, label, town } = added.shift();
+      Object.assign(
+        fields,
+        { [field]: value, [labelField]: label },
+        town && { town },
+      );
     }
-    return contact[primaryField]
-      ? { [listField]: [...contact[listField], { label: '', value }] }
-      : { [primaryField]: value };
-  };
-  return {
-    ...getFields(phone, getPhoneKey(phone), 'phone', 'morePhones'),
-    ...getFields(email, getEmailKey(email), 'email', 'moreEmails'),
-  };
+    if (added.length > 0) {
+      fields[listField] = [...contact[listField], ...added];
+    }
+  }
+  return fields;
+};
+
+/** Returns whether `text` is a sentence with a phone or email in it, and not one field's value. */
+export const isMessageWithDetails = text => {
+  if ((text.match(WORD)?.length ?? 0) < MIN_MESSAGE_WORD_COUNT) {
+    return false;
+  }
+  const { phone, email } = extractContactFields(text);
+  return Boolean(phone || email);
 };

@@ -14,6 +14,15 @@ const advanceNewStage = contact =>
 export const isFollowUpDue = ({ followUpOn }, today) =>
   followUpOn !== null && followUpOn <= today;
 
+/** Returns when `contact` began waiting for a call, or null. A new lead with no follow-up always waits. */
+export const getWaitingSince = ({
+  waitingSince,
+  stage,
+  followUpOn,
+  createdAt,
+}) =>
+  waitingSince ?? (stage === 'new' && followUpOn === null ? createdAt : null);
+
 const TRANSITIONS = {
   requested: (contact, { now }) => ({
     stage: hasOpenStage(contact) ? contact.stage : 'new',
@@ -21,7 +30,10 @@ const TRANSITIONS = {
     archived: false,
   }),
   // A call can go unanswered, so dialing leaves the contact on Call back.
-  dialed: advanceNewStage,
+  dialed: contact => ({
+    ...advanceNewStage(contact),
+    waitingSince: getWaitingSince(contact),
+  }),
   contacted: (contact, { today }) => ({
     ...advanceNewStage(contact),
     waitingSince: null,
@@ -58,4 +70,22 @@ export const getManualStageFields = (contact, stage, clock) => {
   }
   const event = stage === 'new' ? 'requested' : stage;
   return { ...getStageFields(contact, event, clock), stage };
+};
+
+/** A follow-up date takes the contact off Call back until that day. */
+export const getFollowUpFields = followUpOn =>
+  followUpOn === null ? { followUpOn } : { followUpOn, waitingSince: null };
+
+/** An unanswered call keeps the contact's position on Call back, unless a follow-up is chosen. */
+export const getCallOutcomeFields = (
+  contact,
+  { isAnswered, followUpOn },
+  clock,
+) => {
+  if (isAnswered) {
+    return { ...getStageFields(contact, 'contacted', clock), followUpOn };
+  }
+  return [null, contact.followUpOn].includes(followUpOn)
+    ? {}
+    : getFollowUpFields(followUpOn);
 };

@@ -1,14 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { getStageFields } from '../../../functions/domain/contacts/stages';
-import {
-  buildCreateChange,
-  buildUpdateChange,
-} from '../../../functions/domain/sync/changes';
+import { getCallOutcomeFields } from '../../../functions/domain/contacts/stages';
+import { buildUpdateChange } from '../../../functions/domain/sync/changes';
 import { useAccountData } from '../../context/SessionContext';
 import { useContactLinks } from '../../hooks/useContactLinks';
-import { createId } from '../../utils/createId';
 import { showErrorToast } from '../../utils/toast';
 import { useRecordStageEvent, useSaveStageChanges } from './contactsApi';
+import { buildNoteChanges } from './notesApi';
 import { queryKeys } from './queryKeys';
 
 // Stored as a draft because the system may kill the app during the call.
@@ -63,18 +60,13 @@ export const useContactActions = () => {
   };
 };
 
-/** Takes `{contact, isAnswered, body, followUpOn}`. An unanswered call with no follow-up stays on Call back. */
+/** Takes `{contact, body, isAnswered, followUpOn}`. An empty `body` adds no note. */
 export const useSaveCallOutcome = () =>
-  useSaveStageChanges(({ contact, isAnswered, body, followUpOn }, clock) => {
-    const values =
-      isAnswered || followUpOn
-        ? { ...getStageFields(contact, 'contacted', clock), followUpOn }
-        : {};
-    const changes = [buildUpdateChange('contacts', contact, values)];
-    if (body) {
-      changes.push(
-        buildCreateChange('notes', createId(), { contactId: contact.id, body }),
-      );
-    }
-    return changes;
-  });
+  useSaveStageChanges(({ contact, body, ...outcome }, clock) => [
+    buildUpdateChange(
+      'contacts',
+      contact,
+      getCallOutcomeFields(contact, outcome, clock),
+    ),
+    ...buildNoteChanges(contact.id, [body]),
+  ]);

@@ -1,4 +1,12 @@
+import { listCallBacks } from '../../../functions/domain/contacts/callBacks';
+import { getAddedDetailFields } from '../../../functions/domain/contacts/capture';
 import {
+  HISTORY_COLLECTIONS,
+  buildHistory,
+} from '../../../functions/domain/contacts/history';
+import { summarizeLeads } from '../../../functions/domain/contacts/sources';
+import {
+  getFollowUpFields,
   getManualStageFields,
   getStageFields,
 } from '../../../functions/domain/contacts/stages';
@@ -8,9 +16,11 @@ import {
   buildUpdateChange,
 } from '../../../functions/domain/sync/changes';
 import { useAccount } from '../../context/AccountContext';
+import { useToday } from '../../hooks/useToday';
 import { createId } from '../../utils/createId';
+import { buildNoteChanges } from './notesApi';
 import { useSaveChanges } from './recordMutations';
-import { useRecord } from './recordQueries';
+import { useRecord, useRecordQuery } from './recordQueries';
 
 /** `data` is the contact, or null. */
 export const useContact = contactId => useRecord('contacts', contactId);
@@ -24,14 +34,41 @@ export const useSaveStageChanges = buildChanges => {
   });
 };
 
-/** Takes the contact's values and resolves to its id. A lead starts on Call back. */
+/** Takes the contact's values, with an optional first `note`, and resolves to its id. A lead starts on Call back. */
 export const useCreateContact = () =>
-  useSaveStageChanges((values, clock) => [
-    buildCreateChange('contacts', createId(), {
-      ...(values.kind !== 'customer' && getStageFields({}, 'requested', clock)),
-      ...values,
-    }),
-  ]);
+  useSaveStageChanges(({ note, ...values }, clock) => {
+    const contactId = createId();
+    return [
+      buildCreateChange('contacts', contactId, {
+        ...(values.kind !== 'customer' &&
+          getStageFields({}, 'requested', clock)),
+        ...values,
+      }),
+      ...buildNoteChanges(contactId, [note]),
+    ];
+  });
+
+/**
+ * Takes `{contact, values}` and adds a new-lead form's values to a known contact. A new need
+ * returns them to Call back, and the need that it replaces is kept as a note.
+ */
+export const useAddToContact = () =>
+  useSaveStageChanges(({ contact, values }, clock) => {
+    const need = values.need || contact.need;
+    const isRequest = Boolean(values.need || values.note);
+    const replacesNeed = contact.need !== '' && contact.need !== need;
+    return [
+      buildUpdateChange('contacts', contact, {
+        ...getAddedDetailFields(contact, values),
+        ...(isRequest && getStageFields(contact, 'requested', clock)),
+        need,
+      }),
+      ...buildNoteChanges(contact.id, [
+        replacesNeed && `Earlier request: ${contact.need}`,
+        values.note,
+      ]),
+    ];
+  });
 
 /** Takes `{contact, values}`, where `contact` is the record as the user saw it. */
 export const useUpdateContact = () =>
@@ -58,3 +95,59 @@ export const useSetStage = () =>
       getManualStageFields(contact, stage, clock),
     ),
   ]);
+
+/** Takes the contact as it was before a stage change, and restores every field that a stage can set. */
+export const useUndoStage = () =>
+  useSaveChanges((previous, records) => {
+    const { id, kind, stage, waitingSince, followUpOn, archived } = previous;
+    return [
+      buildUpdateChange(
+        'contacts',
+        records.getRecord('contacts', id) ?? previous,
+        {
+          kind,
+          stage,
+          waitingSince,
+          followUpOn,
+          archived,
+        },
+      ),
+    ];
+  });
+
+/** Takes `{contact, followUpOn}`; a null date removes the follow-up. */
+export const useSetFollowUp = () =>
+  useSaveChanges(({ contact, followUpOn }) => [
+    buildUpdateChange('contacts', contact, getFollowUpFields(followUpOn)),
+  ]);
+
+/** `data` is the result of `buildHistory`. */
+export const useContactHistory = contactId =>
+  useRecordQuery({
+    name: 'contactHistory',
+    params: contactId,
+    collections: HISTORY_COLLECTIONS,
+    select: records =>
+      buildHistory(collection =>
+        records.listRecordsBy(collection, 'contactId', contactId),
+      ),
+  });
+
+/** `data` is the contacts to call back, longest waiting first. */
+export const useCallBacks = () => {
+  const params = { today: useToday(), timezone: useAccount().timezone };
+  return useRecordQuery({
+    name: 'callBacks',
+    params,
+    collections: ['contacts'],
+    select: records => listCallBacks(records.listRecords('contacts'), params),
+  });
+};
+
+/** `data` is the result of `summarizeLeads`. */
+export const useLeadSummary = () =>
+  useRecordQuery({
+    name: 'leadSummary',
+    collections: ['contacts'],
+    select: records => summarizeLeads(records.listRecords('contacts')),
+  });

@@ -7,6 +7,12 @@ import { createId } from '../../utils/createId';
 import { useSaveChanges } from './recordMutations';
 import { useRecordsBy } from './recordQueries';
 
+/** Returns the changes that add a note for each non-empty text of `bodies`. */
+export const buildNoteChanges = (contactId, bodies) =>
+  bodies
+    .filter(Boolean)
+    .map(body => buildCreateChange('notes', createId(), { contactId, body }));
+
 /** Returns the contact's pinned notes, newest first. */
 export const usePinnedNotes = contactId =>
   useRecordsBy('notes', 'contactId', contactId).data.filter(
@@ -35,9 +41,13 @@ export const useRestoreNote = () =>
     }),
   ]);
 
-/** Takes `{note, version, body}`: `note` keeps `body`, and its other `version` is deleted. */
+/** Takes `{note, version, keptBody}`. A null `keptBody` keeps both, as separate notes. */
 export const useResolveNoteVersions = () =>
-  useSaveChanges(({ note, version, body }) => [
-    buildUpdateChange('notes', note, { body }),
-    buildDeleteChange('notes', version),
-  ]);
+  useSaveChanges(({ note, version, keptBody }) =>
+    keptBody === null
+      ? [buildUpdateChange('notes', version, { versionOf: null })]
+      : [
+          buildUpdateChange('notes', note, { body: keptBody }),
+          buildDeleteChange('notes', version),
+        ],
+  );

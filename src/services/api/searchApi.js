@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { getSourceKey } from '../../../functions/domain/contacts/sources';
 import { useAccountData } from '../../context/SessionContext';
 import { PAGE_SIZE } from '../sync/paging';
 import { findExcerpt } from '../sync/search/contactText';
@@ -51,7 +52,7 @@ export const useContactSearch = ({
     contact.archived === archived &&
     (kind === null || contact.kind === kind) &&
     (stage === null || contact.stage === stage) &&
-    (source === null || contact.source === source);
+    (source === null || getSourceKey(contact.source) === getSourceKey(source));
   const terms = parseTerms(query);
   const usesIndex = terms.length > 0 || order !== 'name';
   const isIndexing = useIsIndexing(terms.length > 0);

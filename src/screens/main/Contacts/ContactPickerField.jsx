@@ -8,12 +8,21 @@ import IconButton from '../../../components/Ui/IconButton';
 import SearchBox from '../../../components/Ui/SearchBox';
 import { useContact } from '../../../services/api/contactsApi';
 import ContactList from './ContactList';
-import NewContactSheet from './NewContactSheet';
+import NewContactForm from './NewContactForm';
 
 const ContactPickerSheet = ({ onSelect, onClose }) => {
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const startAdding = () => setIsAdding(true);
+
+  // Both branches return a Sheet, so the one modal stays open between them.
+  if (isAdding) {
+    return (
+      <Sheet title="New contact" onClose={() => setIsAdding(false)}>
+        <NewContactForm query={query} onCreate={onSelect} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title="Choose a contact"
@@ -44,13 +53,6 @@ const ContactPickerSheet = ({ onSelect, onClose }) => {
           action: { label: 'Add a new person', onPress: startAdding },
         }}
       />
-      {isAdding && (
-        <NewContactSheet
-          query={query}
-          onCreate={onSelect}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
     </Sheet>
   );
 };

@@ -1,19 +1,12 @@
+import { HISTORY_COLLECTIONS } from '../../../../functions/domain/contacts/history';
 import { foldText } from '../../../../functions/domain/text';
 import { Emitter } from '../../../utils/Emitter';
 import { SortedIndex } from '../SortedIndex';
 import { buildSearchText } from './contactText';
 import { includesAllTerms, includesAnyTerm } from './terms';
 
-const RELATED_COLLECTIONS = [
-  'notes',
-  'jobs',
-  'quotes',
-  'invoices',
-  'webRequests',
-];
-
 /** The collections whose changes can alter a result or its order. */
-export const SEARCHED_COLLECTIONS = ['contacts', ...RELATED_COLLECTIONS];
+export const SEARCHED_COLLECTIONS = ['contacts', ...HISTORY_COLLECTIONS];
 
 // One batch takes less than a frame on a slow phone.
 const BATCH_SIZE = 100;
@@ -165,7 +158,7 @@ class SearchIndex extends Emitter {
   }
 
   #getActivityAt(entry) {
-    entry.activityAt ??= RELATED_COLLECTIONS.flatMap(collection =>
+    entry.activityAt ??= HISTORY_COLLECTIONS.flatMap(collection =>
       this.#records.listRecordsBy(collection, 'contactId', entry.id),
     ).reduce(
       (latest, { updatedAt }) => Math.max(latest, updatedAt),

@@ -2,6 +2,7 @@ import {
   listAddresses,
   listEmails,
 } from '../../../../functions/domain/contacts/details';
+import { getDigits } from '../../../../functions/domain/phones';
 import { normalizeText } from './terms';
 
 const EXCERPT_LEADING_WORD_COUNT = 3;
@@ -25,7 +26,7 @@ const listDetailTexts = (records, contact) => {
 };
 
 const getHeadingText = ({ name, company, phone }) =>
-  `${name}\n${company}\n${phone}`;
+  `${name}\n${company}\n${getDigits(phone)}`;
 
 /** Returns everything that a search for `contact` can match, normalized. */
 export const buildSearchText = (records, contact) =>

@@ -1,6 +1,6 @@
 import { foldText } from '../../../../functions/domain/text';
 
-const DIGIT_SEPARATORS = /(\d)[ ().\u2010-\u2015-]+(?=\d)/g;
+const DIGIT_SEPARATORS = /(\d)[ ()./\u2010-\u2015-]+(?=\d)/g;
 // "+1" anywhere, or a "1" before a whole ten-digit number.
 const US_COUNTRY_CODE = /(^|\s)(\+1|1(?=([ ().-]*\d){10}(?!\d)))/g;
 const OUTER_PUNCTUATION = /^[()+.,#"“-]+|[()+.,"”-]+$/g;

@@ -1,12 +1,14 @@
 import { convertQueryToFields } from '../../../../functions/domain/contacts/capture';
 import { contactSchema } from '../../../../functions/domain/contacts/schema';
-import FormSheet from '../../../components/Form/FormSheet';
+import DraftNotice from '../../../components/Form/DraftNotice';
+import FormError from '../../../components/Form/FormError';
 import TextField from '../../../components/Form/TextField';
+import Button from '../../../components/Ui/Button';
 import { useForm } from '../../../hooks/useForm';
 import { useCreateContact } from '../../../services/api/contactsApi';
 
-/** The short form for a person who is missing from a search for `query`. */
-const NewContactSheet = ({ query, onCreate, onClose }) => {
+/** The short form for a person whom a search for `query` did not find. */
+const NewContactForm = ({ query, onCreate }) => {
   const { mutateAsync: createContact } = useCreateContact();
   const form = useForm({
     draftKey: 'contact:picker',
@@ -20,7 +22,8 @@ const NewContactSheet = ({ query, onCreate, onClose }) => {
     onSubmit: async values => onCreate(await createContact(values)),
   });
   return (
-    <FormSheet form={form} title="New contact" onClose={onClose}>
+    <>
+      <DraftNotice form={form} />
       <TextField
         form={form}
         name="name"
@@ -31,8 +34,14 @@ const NewContactSheet = ({ query, onCreate, onClose }) => {
       />
       <TextField form={form} name="phone" label="Phone" kind="phone" />
       <TextField form={form} name="email" label="Email" kind="email" />
-    </FormSheet>
+      <FormError form={form} />
+      <Button
+        label="Save"
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
   );
 };
 
-export default NewContactSheet;
+export default NewContactForm;

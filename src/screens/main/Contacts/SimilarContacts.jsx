@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { getAddedDetailFields } from '../../../../functions/domain/contacts/capture';
+import { getUserMessage } from '../../../../functions/domain/errors';
+import { parseInput } from '../../../../functions/domain/fields';
+import { formatPhone } from '../../../../functions/domain/phones';
+import AppText from '../../../components/Ui/AppText';
+import Button from '../../../components/Ui/Button';
+import Row from '../../../components/Ui/Row';
+import { useAddToContact } from '../../../services/api/contactsApi';
+import { useSimilarContacts } from '../../../services/api/searchApi';
+import { colors } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
+import { showToast } from '../../../utils/toast';
+import { contactFormSchema, removeBlankRows } from './contactFormValues';
+
+/** Returns the label of the button that adds `values` to `contact`, or null when nothing is new. */
+const getAddLabel = (contact, values) => {
+  const fields = getAddedDetailFields(contact, values);
+  if (fields.phone || fields.morePhones) {
+    return 'Add this number to them';
+  }
+  if (fields.email || fields.moreEmails) {
+    return 'Add this email to them';
+  }
+  return values.need || values.note ? 'Add this request to them' : null;
+};
+
+/** The people already in the book who match what is being typed into `form`. */
+const SimilarContacts = ({ form }) => {
+  const navigation = useNavigation();
+  const contacts = useSimilarContacts(form.values);
+  const { mutateAsync: addToContact, isPending } = useAddToContact();
+
+  const handleAdd = async contact => {
+    try {
+      const values = parseInput(contactFormSchema, {
+        ...form.values,
+        name: contact.name,
+        phone: form.values.phone || contact.phone,
+        email: form.values.email || contact.email,
+      });
+      await addToContact({ contact, values: removeBlankRows(values) });
+      form.discardDraft();
+      showToast(`Added to ${contact.name}`);
+      navigation.replace('ContactDetail', { contactId: contact.id });
+    } catch (error) {
+      form.setStatus(getUserMessage(error));
+    }
+  };
+
+  if (contacts.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <AppText role="status" variant="secondary">
+        Already in your book
+      </AppText>
+      {contacts.map(contact => {
+        const addLabel = getAddLabel(contact, form.values);
+        return (
+          <View key={contact.id} role="group" aria-label={contact.name}>
+            <Row
+              title={contact.name}
+              subtitle={joinDetails(
+                formatPhone(contact.phone) || contact.email,
+                contact.town,
+                contact.archived && 'Archived',
+              )}
+              action={
+                <Button
+                  label="Open"
+                  variant="link"
+                  onPress={() =>
+                    navigation.navigate('ContactDetail', {
+                      contactId: contact.id,
+                    })
+                  }
+                />
+              }
+            />
+            {addLabel && (
+              <Button
+                label={addLabel}
+                variant="outline"
+                disabled={isPending}
+                onPress={() => handleAdd(contact)}
+              />
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { padding: 12, borderRadius: 10, backgroundColor: colors.page },
+});
+
+export default SimilarContacts;
