@@ -1,10 +1,13 @@
 import {
+  DAY_MS,
   HOUR_MS,
   MINUTE_MS,
+  formatInstant,
   getInstant,
   getMinuteOfDay,
   getWeekday,
 } from './dates.js';
+import { getDateRange } from './jobs/agenda.js';
 import { isBlockingJob } from './jobs/status.js';
 import { overlapsRange } from './jobs/times.js';
 
@@ -18,6 +21,11 @@ export const addBuffer = (range, bufferMin) => ({
   end: range.end + bufferMin * MINUTE_MS,
 });
 
+const hasClockChange = (date, timezone) => {
+  const { start, end } = getDateRange(date, date, timezone);
+  return end - start !== DAY_MS;
+};
+
 /** Returns the slots of one availability row on `date`, stepping from its opening time. */
 const listRowSlots = ({ startMin, endMin, slotMin }, date, timezone) => {
   const openingTime = getInstant(date, startMin, timezone);
@@ -27,14 +35,15 @@ const listRowSlots = ({ startMin, endMin, slotMin }, date, timezone) => {
   for (let end = openingTime + slotMs; end <= closingTime; end += slotMs) {
     slots.push({ start: end - slotMs, end });
   }
+  if (!hasClockChange(date, timezone)) {
+    return slots;
+  }
   // A clock change that skips or repeats the opening or closing time puts
-  // some of the instants between them outside the wall-clock hours.
-  const isWithinHours = instant => {
-    const minuteOfDay = getMinuteOfDay(instant, timezone);
-    return minuteOfDay >= startMin && minuteOfDay < endMin;
-  };
-  return slots.filter(
-    ({ start, end }) => isWithinHours(start) && isWithinHours(end - 1),
+  // some of the minutes between them outside the wall-clock hours.
+  return slots.filter(({ start }) =>
+    Array.from({ length: slotMin }, (_, index) =>
+      getMinuteOfDay(start + index * MINUTE_MS, timezone),
+    ).every(minuteOfDay => minuteOfDay >= startMin && minuteOfDay < endMin),
   );
 };
 
@@ -62,3 +71,7 @@ export const listOpenRanges = ({ date, timezone, availability, jobs, now }) => {
 export const openSlots = options => [
   ...new Set(listOpenRanges(options).map(slot => slot.start)),
 ];
+
+/** Returns "Monday, March 8 at 9:00 AM MST". */
+export const formatSlotStart = (start, timezone) =>
+  formatInstant(start, timezone, "cccc, LLLL d 'at' h:mm a ZZZZ");

@@ -1,3 +1,4 @@
+import { isLiveInvoice } from '../billing/invoices.js';
 import { getDefaultChannel } from '../messages.js';
 import { formatMoney } from '../money.js';
 import { formatPhone } from '../phones.js';
@@ -17,7 +18,7 @@ const describeDelivery = contact => {
 };
 
 const planInvoice = ({ account, contact, quote, invoices }) => {
-  const liveInvoice = invoices.find(invoice => invoice.status !== 'void');
+  const liveInvoice = invoices.find(isLiveInvoice);
   if (liveInvoice) {
     return skipStep(
       'No new invoice',

@@ -3,7 +3,7 @@
 import * as yup from 'yup';
 import { listAddresses } from '../contacts/details.js';
 import { getInstant, getLocalDate, getMinuteOfDay } from '../dates.js';
-import { createTextField } from '../fields.js';
+import { createTextField, dateField } from '../fields.js';
 import { MAX_LENGTH } from '../limits.js';
 
 const DEFAULT_START_MIN = 9 * 60;
@@ -104,6 +104,13 @@ const findTimeError = (time, { timezone, isPast }) => {
   return null;
 };
 
+const timeField = yup.object({
+  startDate: dateField,
+  startMin: yup.number().required(),
+  endDate: dateField,
+  endMin: yup.number().required(),
+});
+
 /** `options` is `{timezone, isPast}`. */
 export const createJobSchema = options =>
   yup.object({
@@ -113,8 +120,10 @@ export const createJobSchema = options =>
     location: yup.object({
       address: createTextField(MAX_LENGTH.address),
       town: createTextField(MAX_LENGTH.town),
+      lat: yup.number().nullable(),
+      lng: yup.number().nullable(),
     }),
-    time: yup.object().test('time', (time, { path, createError }) => {
+    time: timeField.test('time', (time, { path, createError }) => {
       const error = findTimeError(time, options);
       if (!error) {
         return true;

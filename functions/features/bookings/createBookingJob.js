@@ -1,15 +1,8 @@
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
+import { truncateText } from '../../domain/truncateText.js';
 
 const DEFAULT_TITLE = 'Online booking';
-// In code points, so that the title also fits MAX_LENGTH.title in UTF-16 units.
-const MAX_TITLE_LENGTH = 59;
-
-const buildTitle = message => {
-  const characters = Array.from(message.trim().split(/\s*\n/)[0]);
-  return characters.length > MAX_TITLE_LENGTH
-    ? `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`
-    : characters.join('') || DEFAULT_TITLE;
-};
+const MAX_TITLE_LENGTH = 60;
 
 /** Creates and returns the requested job of a booking `submission`. It holds no slot until confirmed. */
 export const createBookingJob = (
@@ -23,7 +16,8 @@ export const createBookingJob = (
     `${SERVER_ID_PREFIX}booking_${webRequestId}`,
     {
       contactId: contact.id,
-      title: buildTitle(submission.message),
+      title:
+        truncateText(submission.message, MAX_TITLE_LENGTH) || DEFAULT_TITLE,
       address,
       town,
       start: submission.start,

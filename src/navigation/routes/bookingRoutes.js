@@ -1,1 +1,3 @@
-export default [];
+import AvailabilityScreen from '../../screens/main/Availability/AvailabilityScreen';
+
+export default [{ name: 'Availability', component: AvailabilityScreen }];

@@ -13,6 +13,7 @@ import BookingDetailsCard from '../Bookings/BookingDetailsCard';
 import JobBroadcastSection from '../Broadcasts/JobBroadcastSection';
 import ContactRow from '../Contacts/ContactRow';
 import JobBillingSection from '../Invoices/JobBillingSection';
+import DeliveryStatus from '../Messages/DeliveryStatus';
 import PinnedNotes from '../Notes/PinnedNotes';
 import JobPhotosSection from '../Photos/JobPhotosSection';
 import JobReviewSection from '../Reviews/JobReviewSection';
@@ -52,6 +53,7 @@ const JobDetailScreen = ({ navigation, route }) => {
       </Panel>
       <PinnedNotes contactId={job.contactId} />
       <BookingDetailsCard job={job} />
+      <DeliveryStatus recordId={job.id} />
       <JobLocationCard job={job} />
       <JobPhotosSection job={job} />
       <JobNotesPanel job={job} />

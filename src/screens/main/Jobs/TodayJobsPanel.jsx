@@ -12,10 +12,7 @@ const TodayJobsPanel = () => {
   const isFilled = useIsFilled();
   const { data: jobs } = useTodayJobs();
   const openCalendar = () =>
-    navigation.navigate('Tabs', {
-      screen: 'Calendar',
-      params: { date: today },
-    });
+    navigation.navigate('Tabs', { screen: 'Calendar' });
 
   return (
     <Panel
