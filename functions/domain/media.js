@@ -20,7 +20,7 @@ export const MEDIA_VARIANTS = {
     fit: 'inside',
   },
   cover: {
-    widths: [480, 720, 960, 1280, 1600],
+    widths: [480, 750, 960, 1280, 1600],
     jpegWidth: 1200,
     aspectRatio: 16 / 9,
     fit: 'cover',
