@@ -10,12 +10,14 @@ import {
 export const DOCUMENT_KINDS = {
   quote: {
     collection: 'quotes',
+    idField: 'quoteId',
     label: 'Quote',
     dateField: 'validUntil',
     dateLabel: 'Valid until',
   },
   invoice: {
     collection: 'invoices',
+    idField: 'invoiceId',
     label: 'Invoice',
     dateField: 'dueDate',
     dateLabel: 'Due date',

@@ -2,6 +2,8 @@ import { dueDate } from '../dates.js';
 import { computeBalance } from '../money.js';
 import { addTotals } from './documents.js';
 
+export const MANUAL_PAYMENT_METHODS = ['cash', 'check'];
+
 export const PAYMENT_METHOD_LABELS = {
   cash: 'Cash',
   check: 'Check',

@@ -8,6 +8,7 @@ import {
   parsePercentage,
   parseQuantity,
 } from '../money.js';
+import { MANUAL_PAYMENT_METHODS } from './invoices.js';
 
 // With MAX_ITEMS.lines, these maximums keep every total a safe integer.
 export const MAX_AMOUNT_CENTS = 99999999;
@@ -70,7 +71,7 @@ export const DOCUMENT_SCHEMAS = {
 export const paymentSchema = yup.object({
   invoiceId: idField,
   amountCents: paymentCentsField,
-  method: yup.string().oneOf(['cash', 'check']).required(),
+  method: yup.string().oneOf(MANUAL_PAYMENT_METHODS).required(),
 });
 
 // A form holds numbers as typed text, amounts in dollars. Its schema casts them to the stored values.

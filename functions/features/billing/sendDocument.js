@@ -3,6 +3,7 @@ import {
   formatDocumentName,
 } from '../../domain/billing/documents.js';
 import { isUnpaid } from '../../domain/billing/invoices.js';
+import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { formatDate, getLocalDate } from '../../domain/dates.js';
 import { buildLinkUrl } from '../../domain/links.js';
 import { computeBalance, formatMoney } from '../../domain/money.js';
@@ -82,7 +83,7 @@ export const sendDocument = async (
   if (isDraft) {
     assertSendable(kind, record, getToday(transaction));
   }
-  const messageId = `srv_${requestKey}`;
+  const messageId = `${SERVER_ID_PREFIX}${requestKey}`;
   await queueDocumentMessage(transaction, {
     kind,
     record: isDraft ? await issueDocument(transaction, kind, record) : record,

@@ -2,6 +2,7 @@ import {
   buildInvoiceFields,
   isLiveInvoice,
 } from '../../domain/billing/invoices.js';
+import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { getDefaultChannel } from '../../domain/messages.js';
 import { issueDocument } from '../billing/issueDocument.js';
 import { queueDocumentMessage } from '../billing/sendDocument.js';
@@ -14,7 +15,7 @@ export const invoiceCompletedJob = async (transaction, { job, contact }) => {
   if (!job.sendInvoice) {
     return;
   }
-  const invoiceId = `srv_invoice_${job.id}_${job.completedAt}`;
+  const invoiceId = `${SERVER_ID_PREFIX}invoice_${job.id}_${job.completedAt}`;
   const invoices = await transaction.listRecordsBy('invoices', 'jobId', job.id);
   if (
     invoices.some(isLiveInvoice) ||

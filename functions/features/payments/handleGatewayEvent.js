@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { formatDocumentName } from '../../domain/billing/documents.js';
 import { isUnpaid } from '../../domain/billing/invoices.js';
+import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { idField, parseInput } from '../../domain/fields.js';
 import {
   computeBalance,
@@ -58,7 +59,7 @@ const recordOnlinePayment = async (
 ) => {
   const invoice = await transaction.getRecord('invoices', invoiceId);
   const digest = createHash('sha256').update(paymentId).digest('hex');
-  const id = `srv_online_${accountId}_${digest}`;
+  const id = `${SERVER_ID_PREFIX}online_${accountId}_${digest}`;
   if (await transaction.findRecord('payments', id)) {
     return;
   }

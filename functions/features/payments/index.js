@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import { AccountReader } from '../../db/AccountReader.js';
 import { isUnpaid } from '../../domain/billing/invoices.js';
 import { paymentSchema } from '../../domain/billing/schemas.js';
+import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { UserError } from '../../domain/errors.js';
 import { applyPayment } from './applyPayment.js';
 import { setGatewayAccount } from './paymentAccount.js';
@@ -15,7 +16,10 @@ const recordPayment = {
     if (!isUnpaid(invoice)) {
       throw new UserError('Nothing is due on this invoice');
     }
-    applyPayment(transaction, invoice, { id: `srv_${requestKey}`, ...fields });
+    applyPayment(transaction, invoice, {
+      id: `${SERVER_ID_PREFIX}${requestKey}`,
+      ...fields,
+    });
   },
 };
 

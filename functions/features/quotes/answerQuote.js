@@ -1,6 +1,7 @@
 import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { formatDocumentName } from '../../domain/billing/documents.js';
 import { getQuoteStatus } from '../../domain/billing/quotes.js';
+import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { getStageFields } from '../../domain/contacts/stages.js';
 import { getRecipient } from '../../domain/messages.js';
 import { formatMoney } from '../../domain/money.js';
@@ -26,16 +27,20 @@ export const advanceContactStage = async (transaction, quote, event) => {
 /** Locks `quote`, makes its contact a customer and creates a job that needs scheduling. */
 export const acceptQuote = async (transaction, quote) => {
   const contact = await advanceContactStage(transaction, quote, 'won');
-  const job = transaction.createRecord('jobs', `srv_quote_${quote.id}`, {
-    contactId: contact.id,
-    quoteId: quote.id,
-    title: quote.title || quote.lines[0].name,
-    address: contact.address,
-    town: contact.town,
-    lat: contact.lat,
-    lng: contact.lng,
-    status: 'requested',
-  });
+  const job = transaction.createRecord(
+    'jobs',
+    `${SERVER_ID_PREFIX}quote_${quote.id}`,
+    {
+      contactId: contact.id,
+      quoteId: quote.id,
+      title: quote.title || quote.lines[0].name,
+      address: contact.address,
+      town: contact.town,
+      lat: contact.lat,
+      lng: contact.lng,
+      status: 'requested',
+    },
+  );
   transaction.updateRecord('quotes', quote.id, {
     status: 'accepted',
     acceptedAt: transaction.now,
@@ -84,7 +89,7 @@ export const answerQuote = (context, { accountId, id: token }, answer) =>
     const contact = await transaction.getRecord('contacts', quote.contactId);
     const subject = `${contact.name} ${answer} ${formatDocumentName('quote', quote)}`;
     queueOwnerEmail(transaction, {
-      id: `srv_answer_${quote.id}_${quote.sentAt}`,
+      id: `${SERVER_ID_PREFIX}answer_${quote.id}_${quote.sentAt}`,
       replyTo: getRecipient(contact, 'email'),
       content: {
         subject,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   STATUS_BADGES,
   formatDocumentName,
@@ -10,6 +11,7 @@ import Row from '../../../components/Ui/Row';
 import { useContact } from '../../../services/api/contactsApi';
 import { colors } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
+import { openDocument } from './documentRoutes';
 
 /** A quote or an invoice in a list. `dateText` is its third line, red with `isLate`. */
 const DocumentRow = ({
@@ -19,8 +21,9 @@ const DocumentRow = ({
   dateText,
   isLate = false,
   showsContact = false,
-  ...rowProps
+  isCard,
 }) => {
+  const navigation = useNavigation();
   const { data: contact } = useContact(record.contactId);
   const name = formatDocumentName(kind, record);
   const [title, ...details] = [
@@ -39,7 +42,8 @@ const DocumentRow = ({
           <PendingBadge record={record} />
         </>
       }
-      {...rowProps}
+      isCard={isCard}
+      onPress={() => openDocument(navigation, kind, record)}
     >
       {dateText ? (
         <AppText variant="secondary" color={isLate ? colors.danger : undefined}>

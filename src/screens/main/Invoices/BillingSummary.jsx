@@ -1,3 +1,46 @@
-const BillingSummary = () => null;
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Receipt from 'lucide-react-native/icons/receipt';
+import { formatMoney } from '../../../../functions/domain/money';
+import AppText from '../../../components/Ui/AppText';
+import Avatar from '../../../components/Ui/Avatar';
+import Panel from '../../../components/Ui/Panel';
+import Row from '../../../components/Ui/Row';
+import { useBillingSummary } from '../../../services/api/billingApi';
+
+const SummaryRow = ({ icon, count, ...rowProps }) => (
+  <Row
+    hasChevron
+    leading={<Avatar icon={icon} />}
+    trailing={
+      <AppText variant="title">{count.toLocaleString('en-US')}</AppText>
+    }
+    {...rowProps}
+  />
+);
+
+const BillingSummary = () => {
+  const navigation = useNavigation();
+  const { openQuoteCount, quotedCents, unpaidInvoiceCount, totalDueCents } =
+    useBillingSummary().data;
+  return (
+    <Panel title="Get paid">
+      <SummaryRow
+        icon={FileText}
+        title="Open quotes"
+        subtitle={`${formatMoney(quotedCents)} quoted`}
+        count={openQuoteCount}
+        onPress={() => navigation.navigate('Quotes', { status: 'sent' })}
+      />
+      <SummaryRow
+        icon={Receipt}
+        title="Unpaid invoices"
+        subtitle={`${formatMoney(totalDueCents)} total due`}
+        count={unpaidInvoiceCount}
+        onPress={() => navigation.navigate('Invoices', { status: 'unpaid' })}
+      />
+    </Panel>
+  );
+};
 
 export default BillingSummary;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   isOverdue,
   isUnpaid,
@@ -15,7 +14,6 @@ const describeBalance = (invoice, isLate) =>
   `${formatMoney(computeBalance(invoice))} ${isLate ? 'was due' : 'due'} ${formatDate(invoice.dueDate)}`;
 
 const InvoiceRow = ({ invoice, isCard, showsContact }) => {
-  const navigation = useNavigation();
   const isLate = isOverdue(invoice, useToday());
   return (
     <DocumentRow
@@ -26,9 +24,6 @@ const InvoiceRow = ({ invoice, isCard, showsContact }) => {
       isLate={isLate}
       isCard={isCard}
       showsContact={showsContact}
-      onPress={() =>
-        navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
-      }
     />
   );
 };

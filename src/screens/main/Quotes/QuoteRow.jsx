@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { getQuoteStatus } from '../../../../functions/domain/billing/quotes';
 import { formatDate } from '../../../../functions/domain/dates';
 import { useToday } from '../../../hooks/useToday';
 import DocumentRow from '../Billing/DocumentRow';
 
 const QuoteRow = ({ quote, isCard, showsContact }) => {
-  const navigation = useNavigation();
   const status = getQuoteStatus(quote, useToday());
   return (
     <DocumentRow
@@ -17,7 +15,6 @@ const QuoteRow = ({ quote, isCard, showsContact }) => {
       }
       isCard={isCard}
       showsContact={showsContact}
-      onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
     />
   );
 };

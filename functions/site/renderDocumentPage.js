@@ -1,0 +1,68 @@
+import {
+  DOCUMENT_KINDS,
+  STATUS_BADGES,
+  describeLine,
+  formatDocumentName,
+  listTotalRows,
+} from '../domain/billing/documents.js';
+import { formatDate, formatInstant } from '../domain/dates.js';
+import { computeLineTotal, formatMoney } from '../domain/money.js';
+import { renderPage } from './render.js';
+
+const TONE_CLASSES = { green: 'success', amber: 'warning', red: 'error' };
+
+const buildBadge = status => {
+  const { label, tone } = STATUS_BADGES[status];
+  return status === 'sent'
+    ? null
+    : { label, tone: TONE_CLASSES[tone] ?? 'info' };
+};
+
+/** The allow-list of what a customer sees of a quote or an invoice. */
+const buildDocumentView = ({ kind, record, status, contact, timezone }) => {
+  const { dateField, dateLabel } = DOCUMENT_KINDS[kind];
+  return {
+    name: formatDocumentName(kind, record),
+    title: record.title,
+    badge: buildBadge(status),
+    facts: [
+      {
+        label: 'For',
+        value: [...new Set([contact.name, contact.company])]
+          .filter(Boolean)
+          .join(', '),
+      },
+      { label: 'Date', value: formatInstant(record.sentAt, timezone) },
+      { label: dateLabel, value: formatDate(record[dateField]) },
+    ],
+    lines: record.lines.map(line => ({
+      name: line.name,
+      detail: describeLine(line, record.taxRatePct),
+      amount: formatMoney(computeLineTotal(line)),
+    })),
+    totalRows: listTotalRows(record),
+    notes: record.notes,
+  };
+};
+
+/** Sends the page of `record`. `data` goes to the template `kind`; its `notice` is `{text, tone}`. */
+export const renderDocumentPage = async (
+  response,
+  { kind, record, status, ...data },
+) => {
+  const { reader, account, business } = response.locals;
+  const contact = await reader.getRecord('contacts', record.contactId);
+  const document = buildDocumentView({
+    kind,
+    record,
+    status,
+    contact,
+    timezone: account.timezone,
+  });
+  renderPage(response, kind, {
+    title: `${document.name} from ${business.name}`,
+    styles: ['table', 'document'],
+    document,
+    ...data,
+  });
+};

@@ -1,0 +1,76 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { lineFormSchema } from '../../../../functions/domain/billing/schemas';
+import { formatAmount } from '../../../../functions/domain/money';
+import FormSheet from '../../../components/Form/FormSheet';
+import SwitchField from '../../../components/Form/SwitchField';
+import TextField from '../../../components/Form/TextField';
+import Button from '../../../components/Ui/Button';
+import ButtonRow from '../../../components/Ui/ButtonRow';
+import { useForm } from '../../../hooks/useForm';
+
+const NEW_LINE_VALUES = {
+  name: '',
+  qty: '1',
+  unitPriceCents: '',
+  taxable: true,
+};
+
+/** Edits `line`, or types a custom one when there is none. */
+const LineSheet = ({ line, onSave, onRemove, onClose }) => {
+  const form = useForm({
+    draftKey: line ? undefined : 'line:new',
+    initialValues: line
+      ? {
+          ...line,
+          qty: String(line.qty),
+          unitPriceCents: formatAmount(line.unitPriceCents),
+        }
+      : NEW_LINE_VALUES,
+    schema: lineFormSchema,
+    onSubmit: values => onSave(values),
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={line ? 'Edit line' : 'Custom line'}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label="Name"
+        isRequired
+        autoFocus={!line}
+      />
+      <ButtonRow>
+        <TextField
+          form={form}
+          name="qty"
+          label="Quantity"
+          kind="decimal"
+          isRequired
+        />
+        <TextField
+          form={form}
+          name="unitPriceCents"
+          label="Unit price"
+          kind="decimal"
+          placeholder="$0.00"
+          isRequired
+        />
+      </ButtonRow>
+      <SwitchField form={form} name="taxable" label="Taxable" />
+      {line ? (
+        <Button
+          label="Remove line"
+          icon={Trash2}
+          variant="dangerTinted"
+          onPress={onRemove}
+        />
+      ) : null}
+    </FormSheet>
+  );
+};
+
+export default LineSheet;

@@ -1,0 +1,13 @@
+import { listTotalRows } from '../../../../functions/domain/billing/documents';
+import DetailRow from '../../../components/Ui/DetailRow';
+import Panel from '../../../components/Ui/Panel';
+
+const TotalsPanel = ({ record }) => (
+  <Panel>
+    {listTotalRows(record).map(row => (
+      <DetailRow key={row.label} {...row} />
+    ))}
+  </Panel>
+);
+
+export default TotalsPanel;
