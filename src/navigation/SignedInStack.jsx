@@ -1,6 +1,7 @@
 import FullScreenState from '../components/Ui/FullScreenState';
 import { AccountContext } from '../context/AccountContext';
 import { UploadProvider } from '../context/UploadContext';
+import CallOutcomePrompt from '../screens/main/Contacts/CallOutcomePrompt';
 import NeedsAttentionScreen from '../screens/main/Sync/NeedsAttentionScreen';
 import { useAccountRecord } from '../services/api/accountApi';
 import { useRecordInvalidation } from '../services/api/recordQueries';
@@ -43,6 +44,7 @@ const SignedInStack = () => {
     <AccountContext value={account}>
       <UploadProvider>
         <RouteStack routes={ROUTES} />
+        <CallOutcomePrompt />
       </UploadProvider>
     </AccountContext>
   );
