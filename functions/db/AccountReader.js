@@ -1,3 +1,4 @@
+import { isValidTimezone } from '../domain/dates.js';
 import { UserError } from '../domain/errors.js';
 import { isValidId } from '../domain/fields.js';
 
@@ -68,6 +69,11 @@ export class AccountReader {
   }
 
   convertSnapshot(snapshot) {
-    return { ...snapshot.data(), id: snapshot.id };
+    const record = { ...snapshot.data(), id: snapshot.id };
+    // The rules can check only the form of a time zone's name.
+    if (record.timezone && !isValidTimezone(record.timezone)) {
+      record.timezone = 'UTC';
+    }
+    return record;
   }
 }

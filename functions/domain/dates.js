@@ -18,7 +18,8 @@ const parseDate = (date, timezone = 'utc') =>
 
 export const getDeviceTimezone = () => DateTime.local().zoneName;
 
-export const isValidTimezone = timezone => IANAZone.isValidZone(timezone);
+// `create` caches its result, while `isValidZone` builds an Intl formatter on each call.
+export const isValidTimezone = timezone => IANAZone.create(timezone).isValid;
 
 export const isValidDate = date =>
   /^\d{4}-\d{2}-\d{2}$/.test(date) && parseDate(date).isValid;
