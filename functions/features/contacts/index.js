@@ -1,1 +1,5 @@
-export default {};
+import { deleteContact } from './deleteContact.js';
+import { mergeContacts } from './mergeContacts.js';
+import { undoImport } from './undoImport.js';
+
+export default { commands: { deleteContact, mergeContacts, undoImport } };
