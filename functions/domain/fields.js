@@ -19,7 +19,7 @@ export const createTextField = maxLength =>
   yup
     .string()
     .typeError('Enter text')
-    .trim()
+    .transform(value => (typeof value === 'string' ? value.trim() : value))
     .max(
       maxLength,
       `Use ${maxLength.toLocaleString('en-US')} characters or fewer`,
