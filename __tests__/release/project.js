@@ -2,13 +2,13 @@ import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { resolveProjectPath } from '../../dev/paths.js';
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
 export const PLATFORMS = ['android', 'ios'];
-export const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const PROJECT_ROOT = resolveProjectPath();
 export const SHIPPED_PATHS = [
   'index.js',
   'App.jsx',
@@ -23,10 +23,10 @@ export const readText = filePath =>
 
 export const readJson = filePath => JSON.parse(readText(filePath));
 
-/** Runs `command` in the project root. Returns stdout, or rejects if it fails. */
-export const runCommand = async (command, args) => {
+/** Runs `command` in `cwd`. Returns stdout, or rejects if it fails. */
+export const runCommand = async (command, args, cwd = PROJECT_ROOT) => {
   const { stdout } = await promisify(execFile)(command, args, {
-    cwd: PROJECT_ROOT,
+    cwd,
     env: {
       ...process.env,
       NODE_ENV: 'production',
