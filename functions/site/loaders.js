@@ -5,15 +5,27 @@ import { AccountReader } from '../db/AccountReader.js';
 import { getAccountTimezone } from '../domain/accountTimezone.js';
 import { isAllowedSlug } from '../domain/slugs.js';
 import { findLink } from '../features/links/links.js';
-import { buildBusinessView } from './views/businessView.js';
+import { getMediaId } from '../gateways/mediaBytes.js';
 import { PageError } from './errors.js';
 import { setPrivateHeaders } from './security.js';
+import { buildBusinessView } from './views/businessView.js';
+
+/** The page can name an image that the phone has not uploaded yet; its key is returned as null. */
+const readBusinessPage = async reader => {
+  const page = await reader.getRecord('businessPages', reader.accountId);
+  const [logoKey, coverKey] = await Promise.all(
+    [page.logoKey, page.coverKey].map(async key =>
+      key && (await reader.findRecord('media', getMediaId(key))) ? key : null,
+    ),
+  );
+  return { ...page, logoKey, coverKey };
+};
 
 const readAccountLocals = async (context, accountId) => {
   const reader = new AccountReader(context.firestore, accountId);
   const [account, page, availability] = await Promise.all([
     reader.getRecord('accounts', accountId),
-    reader.getRecord('businessPages', accountId),
+    readBusinessPage(reader),
     reader.queryRecords('availability'),
   ]);
   account.timezone = getAccountTimezone(account);
@@ -48,12 +60,8 @@ export const loadLink =
     next();
   };
 
-/**
- * Mounted once on `/:slug`, before every public page. Also sets `response.locals.availability`.
- * An old or capitalized slug is redirected; an unpublished or inactive business is 404.
- */
-export const loadBusiness = context => async (request, response, next) => {
-  const slug = request.params.slug.toLowerCase();
+/** Returns the locals of the business that has or once had `slug`. Throws 404 unless it is public. */
+export const readPublicBusiness = async (context, slug) => {
   const accountId =
     isAllowedSlug(slug) &&
     (await context.firestore.collection('slugs').doc(slug).get()).get(
@@ -63,6 +71,18 @@ export const loadBusiness = context => async (request, response, next) => {
   if (!locals || !locals.business.isPublic) {
     throw new PageError(404);
   }
+  return locals;
+};
+
+/**
+ * Mounted once on `/:slug`, before every public page. Also sets `response.locals.availability`.
+ * An old or capitalized slug is redirected; an unpublished or inactive business is 404.
+ */
+export const loadBusiness = context => async (request, response, next) => {
+  const locals = await readPublicBusiness(
+    context,
+    request.params.slug.toLowerCase(),
+  );
   if (request.params.slug !== locals.business.slug) {
     const childUrl = request.originalUrl.slice(request.baseUrl.length);
     // 308 keeps the body of a form that was opened before the slug changed. The redirect

@@ -1,5 +1,5 @@
 // A page is templates/<name>.eta, which holds the content of <main>. It is wrapped in
-// templates/layout.eta and styled by styles/base.css plus the files named in `styles`.
+// templates/layout.eta and styled by base.css, layout.css and the files named in `styles`.
 // The content security policy allows no script and no `style` attribute.
 // `<%= %>` escapes; `<%~ %>` is only for `include` and `it.renderIcon`.
 import { createHash } from 'node:crypto';
@@ -9,7 +9,8 @@ import { Eta } from 'eta';
 import { renderIcon } from './icons.js';
 import { setPagePolicy } from './security.js';
 
-const resolveSitePath = path => fileURLToPath(new URL(path, import.meta.url));
+export const resolveSitePath = path =>
+  fileURLToPath(new URL(path, import.meta.url));
 
 const eta = new Eta({
   views: resolveSitePath('templates'),
@@ -47,7 +48,7 @@ export const renderPage = (
   template,
   { status = 200, styles = [], formTargets = [], ...data },
 ) => {
-  const { css, hash } = getStylesheet(['base', ...styles]);
+  const { css, hash } = getStylesheet(['base', 'layout', ...styles]);
   const view = { ...response.locals, ...data, renderIcon };
   const html = eta.render('layout', {
     ...view,
