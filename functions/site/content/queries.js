@@ -1,4 +1,9 @@
 // What the public pages read. Each query has a limit, so a view's cost does not grow with the account.
+import {
+  EMPTY_REVIEW_SUMMARY,
+  getReviewRequestId,
+} from '../../domain/reviews.js';
+
 const MAX_QUALIFICATION_COUNT = 100;
 
 export const POST_LIST = {
@@ -24,7 +29,7 @@ export const readSummaries = async reader => {
   ]);
   return {
     posts: posts ?? { postCount: 0, services: [] },
-    reviews: reviews ?? { visibleCount: 0, ratingSum: 0, hiddenCount: 0 },
+    reviews: reviews ?? EMPTY_REVIEW_SUMMARY,
   };
 };
 
@@ -36,10 +41,8 @@ export const findPost = async (reader, slug) => {
 };
 
 export const findJobReview = async (reader, jobId) => {
-  const [review] = await reader.queryRecords('reviews', query =>
-    REVIEW_LIST.filter(query).where('jobId', '==', jobId).limit(1),
-  );
-  return review ?? null;
+  const review = await reader.findRecord('reviews', getReviewRequestId(jobId));
+  return review?.hidden ? null : review;
 };
 
 /** The result includes expired qualifications. */

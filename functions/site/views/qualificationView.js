@@ -1,4 +1,5 @@
 import { formatDate, isValidDate } from '../../domain/dates.js';
+import { isQualificationExpired } from '../../domain/qualifications.js';
 
 const BADGES = {
   license: 'Licensed',
@@ -6,17 +7,17 @@ const BADGES = {
   certification: 'Certified',
 };
 
-const isUnexpired = ({ expiresOn }, today) =>
-  expiresOn === null || (isValidDate(expiresOn) && expiresOn >= today);
-
 /** The allow-list of the unexpired `verifiedQualifications`. It leaves out the document. */
 export const listQualificationViews = (verifiedQualifications, today) =>
   Object.entries(BADGES).flatMap(([type, badge]) =>
     verifiedQualifications
-      .filter(record => record.type === type && isUnexpired(record, today))
+      .filter(
+        record =>
+          record.type === type && !isQualificationExpired(record, today),
+      )
       .map(({ title, expiresOn }) => ({
         badge,
         title,
-        expiryText: expiresOn && formatDate(expiresOn),
+        expiryText: isValidDate(expiresOn) ? formatDate(expiresOn) : '',
       })),
   );

@@ -1,9 +1,10 @@
+import { formatAverageRating } from '../../domain/reviews.js';
 import { formatCount } from '../../domain/text.js';
 
 const buildRatingView = ({ visibleCount, ratingSum, hiddenCount }) =>
   visibleCount > 0
     ? {
-        average: (Math.round((ratingSum * 10) / visibleCount) / 10).toFixed(1),
+        average: formatAverageRating({ ratingSum, visibleCount }),
         countText: formatCount(visibleCount, 'review'),
         // The average must not imply that it covers every review (16 CFR 465.7).
         hiddenText:
