@@ -20,6 +20,7 @@ import { buildReviewView } from '../views/reviewView.js';
 import { buildSummaryView } from '../views/summaryView.js';
 
 const PREVIEW_COUNT = 3;
+const CONTENT_SLUG_PATTERN = /^[a-z0-9-]{1,100}$/;
 
 /** Sends a public page with the navigation and the action bar. */
 const renderContentPage = (response, template, { styles = [], ...data }) =>
@@ -175,8 +176,14 @@ const handleReviewList = async ({ query }, response) => {
   });
 };
 
+/** Firestore rejects a query for an overlong value, which would read as an outage. */
+const validateContentSlug = (request, response, next, slug) =>
+  CONTENT_SLUG_PATTERN.test(slug) ? next() : next(new PageError(404));
+
 export const createBusinessRouter = context =>
   Router()
+    .param('post', validateContentSlug)
+    .param('service', validateContentSlug)
     .get('/:slug', createHomeHandler(context))
     .get(['/:slug/projects', '/:slug/services/:service'], handlePostList)
     .get('/:slug/projects/:post', handlePost)
