@@ -76,7 +76,7 @@ test('chat opens at the latest message and pages by 50', async ({
   await expectNoAxeViolations(page);
   await page.mouse.move(200, 400);
   await expect(async () => {
-    await page.mouse.wheel(0, 1000);
+    await page.mouse.wheel(0, -1000);
     expect(await getText(page, 'Line 0.').count()).toBe(1);
   }).toPass();
 });

@@ -1,4 +1,5 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useMemo } from 'react';
 import { chatMessageSchema } from '../../../../functions/domain/support';
 import MessageComposer from '../../../components/Form/MessageComposer';
 import PagedList from '../../../components/Ui/PagedList';
@@ -10,8 +11,14 @@ import {
 } from '../../../services/api/supportApi';
 import ChatBubble from './ChatBubble';
 
+const FOLLOW_LATEST_MESSAGE = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
+
 const ChatScreen = () => {
-  const list = useSupportMessages();
+  const { rows, hasMore, loadMore, ...loadState } = useSupportMessages();
+  const oldestFirst = useMemo(() => [...rows].reverse(), [rows]);
   const sendMessage = useSendSupportMessage();
   const form = useForm({
     draftKey: 'chat',
@@ -29,8 +36,9 @@ const ChatScreen = () => {
       footer={<MessageComposer form={form} name="body" />}
     >
       <PagedList
-        list={list}
-        inverted={list.rows.length > 0}
+        list={{ ...loadState, rows: oldestFirst }}
+        onStartReached={hasMore ? loadMore : undefined}
+        maintainVisibleContentPosition={FOLLOW_LATEST_MESSAGE}
         renderRow={message => <ChatBubble message={message} />}
         empty={{
           icon: MessagesSquare,
