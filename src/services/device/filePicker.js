@@ -1,5 +1,5 @@
-/* global atob */
 import { readFile, stat } from '@dr.pogodin/react-native-fs';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   errorCodes,
   keepLocalCopy,
@@ -19,11 +19,6 @@ const copyToCache = async uri => {
   return decodeURI(copy.localUri);
 };
 
-const readBytes = async path => {
-  const binary = atob(await readFile(path, 'base64'));
-  return Uint8Array.from(binary, character => character.charCodeAt(0));
-};
-
 export const filePicker = {
   /** Returns `{name, size, readBytes}`, or null if the user cancels. */
   async pickFile() {
@@ -35,7 +30,7 @@ export const filePicker = {
       return {
         name: name ?? 'Untitled',
         size,
-        readBytes: () => readBytes(path),
+        readBytes: async () => fromBase64(await readFile(path, 'base64')),
       };
     } catch (cause) {
       if (cause.code === errorCodes.OPERATION_CANCELED) {
