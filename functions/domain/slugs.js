@@ -27,12 +27,16 @@ const RESERVED_SLUGS = [
 export const SLUG_TAKEN_MESSAGE =
   'That web address is taken. Try adding your town.';
 
+const normalizeSlug = value =>
+  typeof value === 'string'
+    ? value.trim().toLowerCase().replace(/\s+/g, '-')
+    : value;
+
 export const slugSchema = yup.object({
   slug: yup
     .string()
     .typeError('Enter text')
-    .trim()
-    .lowercase()
+    .transform(normalizeSlug)
     .required('Add a web address')
     .min(MIN_SLUG_LENGTH, `Use ${MIN_SLUG_LENGTH} characters or more`)
     .max(MAX_SLUG_LENGTH, `Use ${MAX_SLUG_LENGTH} characters or fewer`)

@@ -1,3 +1,5 @@
+import { foldText } from './text.js';
+
 const HOME_TYPE = 'HomeAndConstructionBusiness';
 const GENERAL_TYPE = 'LocalBusiness';
 
@@ -77,3 +79,11 @@ const TRADES_BY_ID = new Map(TRADES.map(trade => [trade.id, trade]));
 /** Returns the trades with `ids`, in that order. Unknown and repeated values are ignored. */
 export const listTrades = ids =>
   [...new Set(ids)].map(id => TRADES_BY_ID.get(id)).filter(Boolean);
+
+/** Returns the trades whose name, group or services contain `query`. */
+export const searchTrades = query =>
+  TRADES.filter(({ id, label, title, group, services }) =>
+    foldText([id, label, title, group, ...services].join(' ')).includes(
+      foldText(query.trim()),
+    ),
+  );

@@ -31,7 +31,7 @@ const SPELLING_GROUPS = [STREET_TYPES, DIRECTIONS, NAME_WORDS, ORDINALS].flat();
 
 const UNIT = /(?:\b(?:apartment|apt|unit|suite|lot)\b\.?\s*#?|#)\s*\w+/gi;
 // Captures 12 and the street in "12 Oak St", "12B Oak St", "12-14 Oak St" and "12 1/2 Oak St".
-const NUMBERED_STREET = /\b(\d+)(?:-?[a-z]|-\d+| 1\/2)?[\s,]+([^,\n]+)/i;
+const NUMBERED_STREET = /\b(\d+)(?:-?[a-z]|-\d+| 1\/2)?\s+(.+)/i;
 const ZIP_CODE = /\b[a-z]{2},? \d{5}(?:-\d{4})?(?=,|$)/i;
 const NUMBER_TAIL = `(?:[a-z] )?(?:${buildAlternation(DIRECTIONS.flat())} ?)?`;
 
@@ -48,6 +48,10 @@ const buildSpellingPattern = word => buildAlternation(listSpellings(word));
 
 /** Also matches "5" for "Fifth" and "5th" for "5", which is safe only before a street type. */
 const buildStreetWordPattern = word => {
+  if (/^[a-z]$/.test(word)) {
+    // "E St" must not match "est".
+    return `${buildSpellingPattern(word)}(?= )`;
+  }
   const digits = listSpellings(word).join(' ').match(/\d+/)?.[0];
   return digits
     ? `(?:${buildSpellingPattern(word)}|${digits}(?:st|nd|rd|th)?(?= ))`
@@ -66,48 +70,71 @@ const removeLeadingDirection = words => {
   return isInGroups(DIRECTIONS, words[0]) && !isName ? rest : words;
 };
 
-/** Returns `{houseNumber, nameWords, streetType}`. The number and type may be undefined. */
-const parseStreet = address => {
-  const text = address.replace(UNIT, ' ').replace(ZIP_CODE, ' ');
-  const [, houseNumber, street = text.split(/[,\n]/)[0]] =
-    text.match(NUMBERED_STREET) ?? [];
+/** Returns the comma-separated parts of `address`, without its unit and ZIP code. */
+const splitAddress = address =>
+  address
+    .replace(/^#?(\d+),? (?=[a-z])/i, '$1 ')
+    .replace(UNIT, ' ')
+    .replace(ZIP_CODE, ' ')
+    .split(/[,\n]/);
+
+/** `houseNumber` and `streetType` are undefined when `part` has none. */
+const parseStreet = part => {
+  const [, houseNumber, street = part] = part.match(NUMBERED_STREET) ?? [];
   const words = removeLeadingDirection(splitWords(street));
   const typeIndex = findStreetTypeIndex(words);
   return {
     houseNumber,
+    words,
     // Without a street type, the words after the first may be the town.
     nameWords: words.slice(0, Math.max(typeIndex, 1)),
     streetType: words[typeIndex],
   };
 };
 
-/** Returns patterns for "12 Oak" and "Oak Street", in every spelling. "Oak" alone matches none. */
-export const listAddressPatterns = address => {
-  const { houseNumber, nameWords, streetType } = parseStreet(address);
-  const firstLineWords = splitWords(
-    address.replace(UNIT, ' ').split(/[,\n]/)[0],
-  );
+/** A numbered street takes precedence, because a town such as "Federal Way" also parses as a street. */
+const selectStreets = candidates => {
+  const numbered = candidates.filter(({ houseNumber }) => houseNumber);
+  return numbered.length > 0
+    ? numbered
+    : candidates.filter(({ streetType }) => streetType).slice(0, 1);
+};
+
+const listStreetPatterns = ({ houseNumber, words, nameWords, streetType }) => {
+  const type = streetType ? buildSpellingPattern(streetType) : '';
   const patterns = [];
-  if (houseNumber && nameWords.length > 0) {
+  if (houseNumber) {
+    const name = nameWords.map(buildSpellingPattern);
     patterns.push(
-      buildPhrasePattern(
-        houseNumber,
-        NUMBER_TAIL,
-        ...nameWords.map(buildSpellingPattern),
-      ),
+      buildPhrasePattern(houseNumber, NUMBER_TAIL, ...name, `(?:${type})?`),
     );
   }
   if (streetType) {
     patterns.push(
-      buildPhrasePattern(
-        ...nameWords.map(buildStreetWordPattern),
-        buildSpellingPattern(streetType),
-      ),
+      buildPhrasePattern(...nameWords.map(buildStreetWordPattern), type),
     );
-  }
-  // Covers forms that parseStreet does not know, such as "Calle Ocho 12".
-  if (firstLineWords.length > 1 && /\d/.test(firstLineWords.join(''))) {
-    patterns.push(buildPhrasePattern(...firstLineWords.map(buildWordPattern)));
+  } else if (words.length > 1) {
+    patterns.push(buildPhrasePattern(...words.map(buildSpellingPattern)));
   }
   return patterns;
+};
+
+/** Covers forms that `parseStreet` does not know, such as "Calle Ocho 12". */
+const listVerbatimPatterns = part => {
+  const words = splitWords(part);
+  return words.length > 1 && /\d/.test(part)
+    ? [buildPhrasePattern(...words.map(buildWordPattern))]
+    : [];
+};
+
+/** Returns patterns for "12 Oak" and "Oak Street", in every spelling. "Oak" alone matches none. */
+export const listAddressPatterns = address => {
+  const parts = splitAddress(address);
+  const candidates = parts
+    .map(parseStreet)
+    .filter(({ words }) => words.length > 0);
+  return [
+    ...selectStreets(candidates).flatMap(listStreetPatterns),
+    ...listVerbatimPatterns(parts[0]),
+  ];
 };

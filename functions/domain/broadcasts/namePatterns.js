@@ -16,7 +16,8 @@ const AMBIGUOUS_NAMES = splitWords(
 
 // Chinese, Japanese, Korean and Thai text has no space after a name.
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]/;
-const POSSESSIVE = '(?:e?s)?';
+// A possessive, a plural, or the digits of an email address.
+const NAME_ENDING = '(?:e?s|\\d+)?';
 const MIDDLE_INITIAL = '(?:[a-z] )?';
 
 const markInitial = letter => `${letter}initial`;
@@ -28,10 +29,10 @@ export const markAmbiguousInitials = text =>
 const splitNameWords = name =>
   splitWords(name).filter(word => !TITLES.includes(word));
 
-/** Returns the first word of each person in `name`: two for "Ann and Bo Example". */
+/** Returns the first word of each part of `name`: two for "Ann and Bo Example" or "Example, Ann". */
 const listLeadingWords = name =>
   name
-    .split(/&|\/|\band\b/i)
+    .split(/[&/,]|\band\b/i)
     .map(part => splitNameWords(part).find(word => word.length > 1))
     .filter(Boolean);
 
@@ -41,9 +42,9 @@ const listPairPatterns = (leadingWord, otherWord, words) => {
   const middle = `(?:${buildAlternation([...new Set(words)])} ){0,3}`;
   const initial = leadingWord[0].replace(/[ai]/, markInitial);
   return [
-    buildPhrasePattern(leading, middle + MIDDLE_INITIAL + other + POSSESSIVE),
-    buildPhrasePattern(other, leading + POSSESSIVE),
-    buildPhrasePattern(`${initial} ${other}${POSSESSIVE}`),
+    buildPhrasePattern(leading, middle + MIDDLE_INITIAL + other + NAME_ENDING),
+    buildPhrasePattern(other, leading + NAME_ENDING),
+    buildPhrasePattern(`${initial} ${other}${NAME_ENDING}`),
   ];
 };
 
@@ -59,7 +60,7 @@ export const listNamePatterns = name => {
   return [
     UNSPACED_SCRIPT.test(joinedName)
       ? wholeName
-      : buildPhrasePattern(wholeName + POSSESSIVE),
+      : buildPhrasePattern(wholeName + NAME_ENDING),
     ...listLeadingWords(bareName).flatMap(leadingWord =>
       words
         .filter(word => word.length > 1 && ![leadingWord, 'and'].includes(word))

@@ -1,25 +1,7 @@
-import { MAX_ITEMS } from '../limits.js';
+import { chooseDefaultPhotos } from './photos.js';
 import { createPrivacyCheck } from './privacy.js';
 
 const FALLBACK_TITLE = 'Finished job';
-
-/** Returns `photos` with the before pictures first, each kind oldest first. */
-export const sortPhotos = photos =>
-  [...photos].sort(
-    (first, second) =>
-      Number(first.kind === 'after') - Number(second.kind === 'after') ||
-      first.createdAt - second.createdAt,
-  );
-
-/** Past the limit, keeps the earliest before and the latest after pictures, half each. */
-const choosePhotos = photos => {
-  const limit = MAX_ITEMS.broadcastPhotos;
-  const [before, after] = ['before', 'after'].map(kind =>
-    sortPhotos(photos).filter(photo => photo.kind === kind),
-  );
-  const chosenAfter = after.slice(-Math.max(limit / 2, limit - before.length));
-  return [...before.slice(0, limit - chosenAfter.length), ...chosenAfter];
-};
 
 const endSentence = text => (/[.!?]$/.test(text) ? text : `${text}.`);
 
@@ -44,6 +26,15 @@ export const buildBroadcastPrefill = ({ account, job, contact, photos }) => {
     body: choosePublicText(`${endSentence(title)} ${credit}`),
     service: choosePublicText(job.service),
     areaLabel,
-    photoIds: choosePhotos(photos).map(photo => photo.id),
+    photoIds: chooseDefaultPhotos(photos).map(photo => photo.id),
   };
+};
+
+/** Returns the editable values of `source.broadcast`, or the prefill when there is none. */
+export const getBroadcastValues = source => {
+  if (!source.broadcast) {
+    return buildBroadcastPrefill(source);
+  }
+  const { title, body, service, areaLabel, photoIds } = source.broadcast;
+  return { title, body, service, areaLabel, photoIds };
 };
