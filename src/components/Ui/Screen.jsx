@@ -25,6 +25,7 @@ const Screen = ({
   footer,
   isScrollable = true,
   contentStyle,
+  scrollRef,
   children,
 }) => {
   const insets = useSafeAreaInsets();
@@ -53,6 +54,7 @@ const Screen = ({
         {isSignedIn && isFocused && <SyncBanner />}
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             contentContainerStyle={[styles.content, contentStyle]}
