@@ -1,7 +1,12 @@
+import { UserError } from '../../../functions/domain/errors';
 import { useContactLinks } from '../../hooks/useContactLinks';
 import { showErrorToast } from '../../utils/toast';
 import { useCommand } from './recordMutations';
 import { useRecordsBy } from './recordQueries';
+
+// A text can go out with no data signal, so "try again" would invite a second one.
+const UNRECORDED_TEXT_MESSAGE =
+  "Curbcard couldn't be reached, so this text still shows as not sent.";
 
 /** Returns the newest message about the record with `recordId`, or null. */
 export const useLatestMessage = recordId =>
@@ -20,8 +25,8 @@ export const useSendManualText = () => {
   const { mutateAsync } = useCommand('resolveManualMessage');
   return async ({ id, to, manualText }) => {
     if (await sendText(to, manualText)) {
-      await mutateAsync({ messageId: id, status: 'sent' }).catch(
-        showErrorToast,
+      await mutateAsync({ messageId: id, status: 'sent' }).catch(() =>
+        showErrorToast(new UserError(UNRECORDED_TEXT_MESSAGE)),
       );
     }
   };

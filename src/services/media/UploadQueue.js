@@ -66,6 +66,12 @@ export class UploadQueue extends Emitter {
     await this.#options.photoFiles.removeFile(key);
   }
 
+  /** Removes the files that are already uploaded. The others wait for the account's next sign-in. */
+  async clearCache() {
+    await this.#load();
+    await this.#discardPhotos(this.#listKeys('uploaded'));
+  }
+
   /** Returns the URI of the photo's file on the device, or null. */
   async findLocalUri(key) {
     await this.#load();
@@ -182,11 +188,5 @@ export class UploadQueue extends Emitter {
 
   #discardPhotos(keys) {
     return Promise.all(keys.map(key => this.discardPhoto(key)));
-  }
-
-  /** Removes the files that are already uploaded. The others wait for the account's next sign-in. */
-  async clearCache() {
-    await this.#load();
-    await this.#discardPhotos(this.#listKeys('uploaded'));
   }
 }

@@ -6,42 +6,42 @@ export const describeDelivery = (message, timezone) => {
   const isEmail = message.channel === 'email';
   const recipient = isEmail ? message.to : formatPhone(message.to);
   const title = `${isEmail ? 'Email' : 'Text'} to ${recipient}`;
-  const describe = (label, tone, detail) => ({ title, label, tone, detail });
+  const buildState = (label, tone, detail) => ({ title, label, tone, detail });
 
   switch (message.status) {
     case 'sent':
-      return describe(
+      return buildState(
         'Sent',
         'green',
         formatDateTime(message.sentAt, timezone),
       );
     case 'retrying':
-      return describe(
+      return buildState(
         'Delayed',
         'amber',
         "It hasn't gone yet. We'll keep trying.",
       );
     case 'failed':
-      return describe(
+      return buildState(
         'Not delivered',
         'red',
         `Check the customer's ${isEmail ? 'email address' : 'phone number'}.`,
       );
     case 'cancelled':
-      return describe(
+      return buildState(
         'Not sent',
         'neutral',
         'It was cancelled before it went.',
       );
     case 'manual':
-      return describe('Not sent yet', 'amber', 'Send it from your phone.');
+      return buildState('Not sent yet', 'amber', 'Send it from your phone.');
     default:
       return message.dueAt > message.createdAt
-        ? describe(
+        ? buildState(
             'Scheduled',
             'blue',
             `Goes out ${formatDateTime(message.dueAt, timezone)}`,
           )
-        : describe('Sending', 'blue', 'On its way.');
+        : buildState('Sending', 'blue', 'On its way.');
   }
 };

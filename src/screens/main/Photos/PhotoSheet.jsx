@@ -1,12 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '../../../../functions/domain/dates';
 import { getUserMessage } from '../../../../functions/domain/errors';
-import ConfirmDialog from '../../../components/Modal/ConfirmDialog';
+import ConfirmButton from '../../../components/Modal/ConfirmButton';
 import Sheet from '../../../components/Modal/Sheet';
 import Banner from '../../../components/Ui/Banner';
-import Button from '../../../components/Ui/Button';
 import MediaImage from '../../../components/Ui/MediaImage';
 import Segments from '../../../components/Ui/Segments';
 import { useAccount } from '../../../context/AccountContext';
@@ -31,7 +29,6 @@ const PhotoSheet = ({ photo, onClose }) => {
   const broadcasts = usePhotoBroadcasts(photo);
   const setKind = useSetPhotoKind(photo);
   const deletePhoto = useDeletePhoto(photo);
-  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
     <Sheet
@@ -49,11 +46,15 @@ const PhotoSheet = ({ photo, onClose }) => {
             value={photo.kind}
             onSelect={setKind.mutate}
           />
-          <Button
+          <ConfirmButton
             label="Delete photo"
             icon={Trash2}
             variant="dangerTinted"
-            onPress={() => setIsDeleting(true)}
+            title="Delete this photo?"
+            message={describeDeletion(broadcasts)}
+            confirmLabel="Delete"
+            isDestructive
+            onConfirm={deletePhoto}
           />
         </>
       }
@@ -65,17 +66,6 @@ const PhotoSheet = ({ photo, onClose }) => {
         isFullSize
         style={styles.image}
       />
-      {isDeleting && (
-        <ConfirmDialog
-          icon={Trash2}
-          title="Delete this photo?"
-          message={describeDeletion(broadcasts)}
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={deletePhoto}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </Sheet>
   );
 };

@@ -1,5 +1,4 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import {
   QUALIFICATION_TYPE_LABELS,
   getQualificationDetails,
@@ -9,10 +8,9 @@ import ChoiceField from '../../../components/Form/ChoiceField';
 import DateTimeField from '../../../components/Form/DateTimeField';
 import FormScreen from '../../../components/Form/FormScreen';
 import TextField from '../../../components/Form/TextField';
-import ConfirmDialog from '../../../components/Modal/ConfirmDialog';
+import ConfirmButton from '../../../components/Modal/ConfirmButton';
 import Banner from '../../../components/Ui/Banner';
 import Card from '../../../components/Ui/Card';
-import IconButton from '../../../components/Ui/IconButton';
 import MissingRecordScreen from '../../../components/Ui/MissingRecordScreen';
 import { useForm } from '../../../hooks/useForm';
 import { useToday } from '../../../hooks/useToday';
@@ -30,27 +28,17 @@ const TYPE_OPTIONS = Object.entries(QUALIFICATION_TYPE_LABELS).map(
 
 const DeleteButton = ({ qualification, onDeleted }) => {
   const deleteQualification = useDeleteQualification(qualification);
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <IconButton
-        label="Delete qualification"
-        icon={Trash2}
-        variant="outline"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          icon={Trash2}
-          title="Delete this qualification?"
-          message="Its document is deleted too, and it won't show on your web page."
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={() => deleteQualification().then(onDeleted)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="Delete qualification"
+      icon={Trash2}
+      variant="dangerTinted"
+      title="Delete this qualification?"
+      message="Its document is deleted too, and it won't show on your web page."
+      confirmLabel="Delete"
+      isDestructive
+      onConfirm={() => deleteQualification().then(onDeleted)}
+    />
   );
 };
 
@@ -75,11 +63,6 @@ const QualificationForm = ({ qualification, onDone }) => {
     <FormScreen
       form={form}
       title={qualification ? 'Qualification' : 'New qualification'}
-      headerAction={
-        qualification && (
-          <DeleteButton qualification={qualification} onDeleted={onDone} />
-        )
-      }
     >
       {status && <Banner tone={status.tone} text={status.notice} />}
       <Card>
@@ -114,6 +97,9 @@ const QualificationForm = ({ qualification, onDone }) => {
           isRequired
         />
       </Card>
+      {qualification && (
+        <DeleteButton qualification={qualification} onDeleted={onDone} />
+      )}
     </FormScreen>
   );
 };
