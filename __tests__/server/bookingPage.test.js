@@ -1,10 +1,10 @@
-import { load } from 'cheerio';
 import { HtmlValidate } from 'html-validate';
-import { DAY_MS, HOUR_MS } from '../../functions/domain/dates.js';
-import { readBookingDays } from '../../functions/features/bookings/bookingDays.js';
+import { DAY_MS, HOUR_MS, addDays } from '../../functions/domain/dates.js';
 import { attachDueSubmissions } from '../../functions/features/webRequests/attachSubmission.js';
 import { HOURLY_LIMIT_PER_BUSINESS } from '../../functions/site/visitorForm.js';
+import { countReads } from '../support/countReads.js';
 import { buildRange, openMondayBookings } from '../support/schedule.js';
+import { fetchPage } from '../support/siteClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const MONDAY = '2027-03-08';
@@ -25,14 +25,11 @@ beforeEach(async () => {
 
 const getStart = hour => buildRange(account, MONDAY, hour).start;
 
-const fetchBookingPage = async (suffix = '', options = {}) => {
-  const response = await fetch(
-    `${server.siteUrl}/${account.slug}/book${suffix}`,
-    options,
-  );
-  const html = await response.text();
-  return { status: response.status, html, $: load(html) };
-};
+const fetchBookingPage = (suffix = '', options = {}) =>
+  fetchPage(`${server.siteUrl}/${account.slug}/book${suffix}`, {
+    redirect: 'follow',
+    ...options,
+  });
 
 const postBooking = fields =>
   fetchBookingPage('', {
@@ -149,25 +146,22 @@ test('the page is 404 without open hours', async () => {
 test.each(['?date=tomorrow', '?date=a&date=b', '/sent?start=1e99'])(
   '%s falls back to a usable page',
   async suffix => {
-    const { status, html } = await fetchBookingPage(suffix);
+    const { status, body } = await fetchBookingPage(suffix);
     expect(status).toBe(200);
-    expect(html).not.toContain('Invalid');
+    expect(body).not.toContain('Invalid');
   },
 );
 
-test('only the jobs of the booking window are read', async () => {
+test("the page's reads do not grow with the account's history", async () => {
+  await account.createRecord('jobs', buildRange(account, MONDAY, 9));
+  const expected = await countReads(fetchBookingPage);
   await account.createRecords(
     'jobs',
-    ['2026-01-05', '2027-03-01', MONDAY, '2027-06-07'].map(date =>
-      buildRange(account, date, 9),
+    Array.from({ length: 200 }, (_, index) =>
+      buildRange(account, addDays('2027-03-01', -index), 9),
     ),
   );
-  const convertSnapshot = jest.spyOn(account, 'convertSnapshot');
-  await readBookingDays(
-    { reader: account, account, availability: [] },
-    server.now,
-  );
-  expect(convertSnapshot).toHaveBeenCalledTimes(1);
+  expect(await countReads(fetchBookingPage)).toBe(expected);
 });
 
 test('every state of the page is valid HTML', async () => {
@@ -185,8 +179,8 @@ test('every state of the page is valid HTML', async () => {
   const validator = new HtmlValidate({
     extends: ['html-validate:recommended'],
   });
-  for (const { html } of pages) {
-    const { results } = await validator.validateString(html);
+  for (const { body } of pages) {
+    const { results } = await validator.validateString(body);
     expect(results.flatMap(result => result.messages)).toEqual([]);
   }
 });

@@ -60,15 +60,28 @@ describe('the agenda', () => {
     expect(listOverlappingJobs([job, nextJob], job)).toEqual([]);
   });
 
+  const formatTimes = (range, options) =>
+    formatRange(range, {
+      timezone: TIMEZONE,
+      today: '2027-01-01',
+      ...options,
+    }).replace(/\s/g, ' ');
+
   test.each([
+    [{}, 'Mon, Mar 15, 9:00 AM – 11:00 AM'],
     [{ today: '2027-03-15' }, 'Today, 9:00 AM – 11:00 AM'],
-    [{ today: '2027-01-01' }, 'Mon, Mar 15, 9:00 AM – 11:00 AM'],
     [{ today: '2028-01-01' }, 'Mar 15, 2027, 9:00 AM – 11:00 AM'],
-    [{ today: '2027-01-01', impliedDate: '2027-03-15' }, '9:00 AM – 11:00 AM'],
+    [{ impliedDate: '2027-03-15' }, '9:00 AM – 11:00 AM'],
   ])('formats a time given %j', (options, expected) => {
-    expect(formatRange(MORNING, { timezone: TIMEZONE, ...options })).toBe(
-      expected,
-    );
+    expect(formatTimes(MORNING, options)).toBe(expected);
+  });
+
+  test.each([
+    ['2027-03-15', '9:00 AM – Tue, Mar 16, 12:00 PM'],
+    ['2027-03-16', 'Until 12:00 PM'],
+  ])('formats a two-day job under %s', (impliedDate, expected) => {
+    const range = { ...MORNING, end: getMarchTime(16, 12) };
+    expect(formatTimes(range, { impliedDate })).toBe(expected);
   });
 });
 
@@ -128,6 +141,7 @@ describe('status changes', () => {
 describe('the completion plan', () => {
   const buildPlan = records =>
     planCompletion({
+      job: buildJob(),
       account: { autoInvoice: true, autoReviewRequest: true },
       contact: buildContact({ email: 'avery@example.com' }),
       quote: { totalCents: 26600 },
@@ -155,6 +169,7 @@ describe('the completion plan', () => {
 
   test.each([
     [{ quote: null }, 'Make a draft invoice', true],
+    [{ job: { quoteId: 'undownloaded' }, quote: null }, 'No invoice', false],
     [{ invoices: [{ status: 'void' }] }, 'Send the invoice', true],
     [{ invoices: [{ status: 'draft' }] }, 'No new invoice', false],
     [{ invoices: [{ status: 'paid' }] }, 'No new invoice', false],

@@ -7,6 +7,7 @@ import {
   buildDefaultTime,
   createJobSchema,
   moveStart,
+  suggestTime,
 } from '../../functions/domain/jobs/form.js';
 import {
   listKnownServices,
@@ -22,6 +23,23 @@ describe('the job form', () => {
       title: 'Fix a leak',
       time: { ...TIME, ...time },
     });
+
+  test('suggests the next free hour', () => {
+    const getTime = time => Date.parse(`${TIME.startDate}T${time}Z`);
+    const jobs = [
+      { id: 'job', start: getTime('11:00'), end: getTime('12:30') },
+    ];
+    const options = {
+      date: TIME.startDate,
+      timezone: 'UTC',
+      now: getTime('10:05'),
+    };
+    expect(suggestTime(jobs, options)).toEqual({
+      ...TIME,
+      startMin: 13 * 60,
+      endMin: 14 * 60,
+    });
+  });
 
   test('moving the start keeps the duration, also past midnight', () => {
     expect(moveStart(TIME, { startMin: 1410 })).toEqual({
@@ -40,7 +58,7 @@ describe('the job form', () => {
     expect(() => validateTime(time)).toThrow('End after the start');
   });
 
-  test('refuses a year that the database would', () => {
+  test('refuses a year that the security rules would reject', () => {
     expect(() => validateTime({ startDate: '1969-01-01' })).toThrow(
       'Choose a year',
     );

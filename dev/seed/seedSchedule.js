@@ -51,6 +51,8 @@ const seedJobs = async (account, today) => {
       service: 'Water heaters',
       start: getTime(1, 13),
       end: getTime(1, 14),
+      lat: 39.7555,
+      lng: -105.0811,
     },
     {
       title: 'Repipe the upstairs bathroom',

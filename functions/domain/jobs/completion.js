@@ -17,7 +17,7 @@ const describeDelivery = contact => {
     : `by text to ${formatPhone(contact.phone)}`;
 };
 
-const planInvoice = ({ account, contact, quote, invoices }) => {
+const planInvoice = ({ job, account, contact, quote, invoices }) => {
   const liveInvoice = invoices.find(isLiveInvoice);
   if (liveInvoice) {
     return skipStep(
@@ -29,6 +29,12 @@ const planInvoice = ({ account, contact, quote, invoices }) => {
   }
   if (!account.autoInvoice) {
     return skipStep('No invoice', 'Automatic invoices are off in Settings.');
+  }
+  if (job.quoteId && !(quote && contact)) {
+    return skipStep(
+      'No invoice',
+      'The quote is still downloading to this phone.',
+    );
   }
   const delivery = describeDelivery(contact);
   if (!quote || !delivery) {
@@ -64,7 +70,7 @@ const planReviewRequest = ({ account, contact, reviewRequest }) => {
 };
 
 /**
- * Describes what completing a job would send, given its `{account, contact, quote, invoices,
+ * Describes what completing a job would send, given `{job, account, contact, quote, invoices,
  * reviewRequest}`. Each key is the job field that records the Pro's consent to that step.
  */
 export const planCompletion = records => ({

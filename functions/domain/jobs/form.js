@@ -2,9 +2,11 @@
 // A null `startDate` means that the job needs scheduling.
 import * as yup from 'yup';
 import { listAddresses } from '../contacts/details.js';
-import { getInstant, getLocalDate, getMinuteOfDay } from '../dates.js';
+import { HOUR_MS, getInstant, getLocalDate, getMinuteOfDay } from '../dates.js';
 import { createTextField, dateField } from '../fields.js';
 import { MAX_LENGTH } from '../limits.js';
+import { getDateRange, listOverlappingJobs } from './agenda.js';
+import { overlapsRange } from './times.js';
 
 const DEFAULT_START_MIN = 9 * 60;
 const DEFAULT_END_MIN = 10 * 60;
@@ -34,6 +36,20 @@ const convertRangeToTime = ({ start, end }, timezone) =>
         endDate: getLocalDate(end, timezone),
         endMin: getMinuteOfDay(end, timezone),
       };
+
+/** Returns the first free hour of `date` from 9:00 that has not begun, or else the default time. */
+export const suggestTime = (jobs, { date, timezone, now }) => {
+  const day = getDateRange(date, date, timezone);
+  const dayJobs = listOverlappingJobs(jobs, day);
+  const firstStart = getInstant(date, DEFAULT_START_MIN, timezone);
+  for (let start = firstStart; start + HOUR_MS < day.end; start += HOUR_MS) {
+    const range = { start, end: start + HOUR_MS };
+    if (start >= now && !dayJobs.some(job => overlapsRange(job, range))) {
+      return convertRangeToTime(range, timezone);
+    }
+  }
+  return buildDefaultTime(date);
+};
 
 /** Applies `change`, `{startDate}` or `{startMin}`, and keeps the wall-clock duration. */
 export const moveStart = (time, change) => {

@@ -6,6 +6,8 @@ import {
   getMinuteOfDay,
 } from '../dates.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A job that needs scheduling has a null `start` and overlaps nothing. */
 export const overlapsRange = (job, range) =>
   job.start !== null && job.start < range.end && job.end > range.start;
@@ -24,18 +26,23 @@ export const formatDay = (date, today) => {
 
 /**
  * Returns "Fri, Mar 5, 9:00 AM – 11:00 AM". The end has its own day when it differs
- * from the start's. `impliedDate` is omitted from a range that lies within it.
+ * from the start's. `impliedDate` is a date that the reader already sees, and is omitted.
  */
 export const formatRange = (range, { timezone, today, impliedDate }) => {
   const [start, end] = [range.start, range.end].map(instant => ({
     date: getLocalDate(instant, timezone),
-    time: formatMinuteOfDay(getMinuteOfDay(instant, timezone)),
+    time: formatMinuteOfDay(getMinuteOfDay(instant, timezone)).replace(
+      ' ',
+      NO_BREAK_SPACE,
+    ),
   }));
   const formatWithDay = ({ date, time }) =>
-    `${formatDay(date, today)}, ${time}`;
+    date === impliedDate ? time : `${formatDay(date, today)}, ${time}`;
 
-  if (start.date !== end.date) {
-    return `${formatWithDay(start)} – ${formatWithDay(end)}`;
+  if (start.date === end.date) {
+    return `${formatWithDay(start)} – ${end.time}`;
   }
-  return `${start.date === impliedDate ? start.time : formatWithDay(start)} – ${end.time}`;
+  return end.date === impliedDate
+    ? `Until ${end.time}`
+    : `${formatWithDay(start)} – ${formatWithDay(end)}`;
 };

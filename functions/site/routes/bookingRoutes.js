@@ -8,9 +8,10 @@ import { EMPTY_FORM, parseFormBody } from '../forms.js';
 import { renderMessagePage, renderPage } from '../render.js';
 import { renderPublicPage } from '../renderPublicPage.js';
 import {
-  buildBookingFormView,
+  buildChosenSlotView,
   buildSlotPickerView,
   hasSlots,
+  listSlotOptions,
 } from '../views/bookingView.js';
 import { submitVisitorForm, validateVisitorForm } from '../visitorForm.js';
 
@@ -32,19 +33,19 @@ const renderSlotPicker = (response, days, requestedDate) => {
   });
 };
 
-const renderBookingForm = (response, { days, slot, form }) =>
-  renderPage(
-    response.set('Cache-Control', 'private, no-store'),
-    'bookingForm',
-    {
-      title: `Your details | ${response.locals.business.name}`,
-      status: slot ? form.failure?.status : 409,
-      styles: ['form', 'booking'],
-      unavailableMessage: SLOT_UNAVAILABLE_MESSAGE,
-      form,
-      ...buildBookingFormView(days, slot, response.locals.account.timezone),
-    },
-  );
+/** Without a `slot`, the form offers every open time, so that choosing again loses no typed text. */
+const renderBookingForm = (response, { days, slot, form }) => {
+  const { account, business } = response.locals;
+  renderPage(response, 'bookingForm', {
+    title: `Your details | ${business.name}`,
+    status: slot ? form.failure?.status : 409,
+    styles: ['form', 'booking'],
+    form,
+    slot: slot && buildChosenSlotView(slot, account.timezone),
+    openSlots: slot ? [] : listSlotOptions(days, account.timezone),
+    unavailableMessage: SLOT_UNAVAILABLE_MESSAGE,
+  });
+};
 
 const renderBookingClosed = response =>
   renderMessagePage(response, {

@@ -2,6 +2,7 @@ import {
   formatDate,
   formatInstant,
   formatTime,
+  getLocalDate,
   getWeekday,
 } from '../../domain/dates.js';
 
@@ -58,20 +59,18 @@ export const buildSlotPickerView = (days, requestedDate, timezone) => {
   };
 };
 
-/** Without a `slot`, the form offers every open time, so that choosing again loses no typed text. */
-export const buildBookingFormView = (days, slot, timezone) =>
-  slot
-    ? {
-        slot: {
-          start: slot.start,
-          date: days.find(day => day.slots.includes(slot)).date,
-          dayLabel: formatInstant(slot.start, timezone, DAY_PATTERN),
-          timeLabel: `${formatTime(slot.start, timezone)} – ${formatTime(slot.end, timezone)}`,
-          zoneName: formatZoneName(slot.start, timezone),
-        },
-      }
-    : {
-        openDays: days
-          .filter(hasSlots)
-          .map(day => buildTimesView(day, timezone)),
-      };
+export const buildChosenSlotView = ({ start, end }, timezone) => ({
+  start,
+  date: getLocalDate(start, timezone),
+  dayLabel: formatInstant(start, timezone, DAY_PATTERN),
+  timeLabel: `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`,
+  zoneName: formatZoneName(start, timezone),
+});
+
+export const listSlotOptions = (days, timezone) =>
+  days
+    .flatMap(day => day.slots)
+    .map(({ start }) => ({
+      start,
+      label: formatInstant(start, timezone, 'ccc, LLL d, h:mm a ZZZZ'),
+    }));

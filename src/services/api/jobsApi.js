@@ -6,7 +6,10 @@ import {
   listWeekDates,
 } from '../../../functions/domain/jobs/agenda';
 import { planCompletion } from '../../../functions/domain/jobs/completion';
-import { convertValuesToFields } from '../../../functions/domain/jobs/form';
+import {
+  convertValuesToFields,
+  suggestTime,
+} from '../../../functions/domain/jobs/form';
 import { listKnownServices } from '../../../functions/domain/jobs/services';
 import { needsScheduling } from '../../../functions/domain/jobs/status';
 import {
@@ -83,6 +86,22 @@ export const useOverlappingJobs = range =>
     select: records => listOverlappingJobs(records.listRecords('jobs'), range),
   });
 
+/** `data` is the form time to suggest for a new job on `date`. */
+export const useSuggestedTime = date => {
+  const { timezone } = useAccount();
+  return useRecordQuery({
+    name: 'suggestedTime',
+    params: { date, timezone },
+    collections: ['jobs'],
+    select: records =>
+      suggestTime(records.listRecords('jobs'), {
+        date,
+        timezone,
+        now: Date.now(),
+      }),
+  });
+};
+
 export const useKnownServices = () => {
   const account = useAccount();
   return useRecordQuery({
@@ -97,19 +116,24 @@ export const useKnownServices = () => {
 };
 
 /** `data` is the result of `planCompletion`. */
-export const useCompletionPlan = ({ id, contactId, quoteId }) => {
+export const useCompletionPlan = job => {
   const account = useAccount();
   return useRecordQuery({
     name: 'completionPlan',
-    params: { id, contactId, quoteId, account },
+    params: { job, account },
     collections: ['contacts', 'quotes', 'invoices', 'reviewRequests'],
     select: records =>
       planCompletion({
+        job,
         account,
-        contact: records.getRecord('contacts', contactId),
-        quote: records.getRecord('quotes', quoteId),
-        invoices: records.listRecordsBy('invoices', 'jobId', id),
-        reviewRequest: records.listRecordsBy('reviewRequests', 'jobId', id)[0],
+        contact: records.getRecord('contacts', job.contactId),
+        quote: records.getRecord('quotes', job.quoteId),
+        invoices: records.listRecordsBy('invoices', 'jobId', job.id),
+        reviewRequest: records.listRecordsBy(
+          'reviewRequests',
+          'jobId',
+          job.id,
+        )[0],
       }),
   });
 };

@@ -1,8 +1,8 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useState } from 'react';
 import { SLOT_UNAVAILABLE_MESSAGE } from '../../../../functions/domain/slots';
 import { formatCount } from '../../../../functions/domain/text';
-import ConfirmDialog from '../../../components/Modal/ConfirmDialog';
+import ConfirmButton from '../../../components/Modal/ConfirmButton';
 import Button from '../../../components/Ui/Button';
 import ButtonRow from '../../../components/Ui/ButtonRow';
 import {
@@ -21,41 +21,32 @@ const showConfirmation = ({ displacedCount }) =>
 const BookingActions = ({ job }) => {
   const confirmBooking = useConfirmBooking();
   const declineBooking = useDeclineBooking();
-  const [isDeclining, setIsDeclining] = useState(false);
   const input = { jobId: job.id };
 
+  // These buttons unmount once the answer syncs, so the toast follows the promise.
+  const handleConfirm = () =>
+    confirmBooking.mutateAsync(input).then(showConfirmation, showErrorToast);
+
   return (
-    <>
-      <ButtonRow>
-        <Button
-          label="Decline"
-          variant="outline"
-          disabled={confirmBooking.isPending}
-          onPress={() => setIsDeclining(true)}
-        />
-        <Button
-          label="Confirm"
-          isBusy={confirmBooking.isPending}
-          onPress={() =>
-            confirmBooking
-              .mutateAsync(input)
-              .then(showConfirmation, showErrorToast)
-          }
-        />
-      </ButtonRow>
-      {isDeclining && (
-        <ConfirmDialog
-          icon={CalendarX}
-          title="Decline this booking?"
-          message="They get a message with a link to choose another time, and stay in your contacts."
-          cancelLabel="Not now"
-          confirmLabel="Decline"
-          isDestructive
-          onConfirm={() => declineBooking.mutateAsync(input)}
-          onClose={() => setIsDeclining(false)}
-        />
-      )}
-    </>
+    <ButtonRow>
+      <ConfirmButton
+        label="Decline"
+        variant="outline"
+        icon={CalendarX}
+        title="Decline this booking?"
+        message="They get a message with a link to choose another time, and stay in your contacts."
+        cancelLabel="Not now"
+        confirmLabel="Decline"
+        isDestructive
+        onConfirm={() => declineBooking.mutateAsync(input)}
+      />
+      <Button
+        label="Confirm"
+        icon={CalendarCheck}
+        isBusy={confirmBooking.isPending}
+        onPress={handleConfirm}
+      />
+    </ButtonRow>
   );
 };
 

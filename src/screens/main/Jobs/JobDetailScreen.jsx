@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect, useRef } from 'react';
 import {
   isBookingRequest,
   isOpenJob,
@@ -20,11 +21,18 @@ import JobReviewSection from '../Reviews/JobReviewSection';
 import CancelJobButton from './CancelJobButton';
 import JobActions from './JobActions';
 import JobLocationCard from './JobLocationCard';
-import JobNotesPanel from './JobNotesPanel';
+import LatestNotes from './LatestNotes';
 import JobSummaryCard from './JobSummaryCard';
 
 const JobDetailScreen = ({ navigation, route }) => {
   const { data: job } = useJob(route.params.jobId);
+  const scrollRef = useRef(null);
+
+  // The new status, and the offer to post a completed job, are at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [job?.status]);
+
   if (!job) {
     return <MissingRecordScreen title="Job" />;
   }
@@ -34,6 +42,7 @@ const JobDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title="Job"
+      scrollRef={scrollRef}
       headerAction={
         <IconButton
           label="Edit job"
@@ -56,7 +65,7 @@ const JobDetailScreen = ({ navigation, route }) => {
       <DeliveryStatus recordId={job.id} />
       <JobLocationCard job={job} />
       <JobPhotosSection job={job} />
-      <JobNotesPanel job={job} />
+      <LatestNotes job={job} />
       <JobBillingSection job={job} />
       <JobReviewSection job={job} />
       {isOpenJob(job) && !isRequest && <CancelJobButton job={job} />}

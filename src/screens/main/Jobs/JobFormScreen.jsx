@@ -23,6 +23,7 @@ import { useContact } from '../../../services/api/contactsApi';
 import {
   useCreateJob,
   useJob,
+  useSuggestedTime,
   useUpdateJob,
 } from '../../../services/api/jobsApi';
 import { showToast } from '../../../utils/toast';
@@ -44,10 +45,10 @@ const useContactAddress = ({ setFieldValue }, contact) => {
   const previousContactRef = useRef(contact);
   useEffect(() => {
     const previousContact = previousContactRef.current;
+    previousContactRef.current = contact;
     if (!contact || contact.id === previousContact?.id) {
       return;
     }
-    previousContactRef.current = contact;
     setFieldValue('location', location =>
       isTypedLocation(location, previousContact)
         ? location
@@ -80,6 +81,7 @@ const NewJobForm = ({
   const createJob = useCreateJob();
   const { data: repeatedJob } = useJob(repeatJobId);
   const { data: initialContact } = useContact(contactId);
+  const { data: suggestedTime } = useSuggestedTime(date ?? today);
   const form = useForm({
     draftKey: `job/${isPast ? 'past' : 'new'}/${repeatJobId ?? contactId}`,
     initialValues: {
@@ -87,7 +89,9 @@ const NewJobForm = ({
       title: repeatedJob?.title ?? '',
       service: repeatedJob?.service ?? '',
       location: getLocation(repeatedJob ?? initialContact ?? EMPTY_LOCATION),
-      time: buildDefaultTime(date ?? (isPast ? addDays(today, -1) : today)),
+      time: isPast
+        ? buildDefaultTime(date ?? addDays(today, -1))
+        : suggestedTime,
     },
     schema: useJobSchema(isPast),
     onSubmit: async values => {

@@ -1,4 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
+import { formatDetail } from '../../../../functions/domain/transfer/detailFields';
 import AreaMap from '../../../components/Ui/AreaMap';
 import Button from '../../../components/Ui/Button';
 import Card from '../../../components/Ui/Card';
@@ -10,7 +11,7 @@ import PinButton from './PinButton';
 const JobLocationCard = ({ job }) => {
   const { openMaps } = useContactLinks();
   const setJobPin = useSetJobPin(job);
-  const address = [job.address, job.town].filter(Boolean).join(', ');
+  const address = formatDetail({ value: job.address, town: job.town });
   const hasPin = job.lat !== null;
   const mapsQuery = hasPin && !job.address ? `${job.lat},${job.lng}` : address;
 

@@ -1,9 +1,12 @@
 import { formatRange } from '../../../../functions/domain/jobs/times';
 import { formatCount } from '../../../../functions/domain/text';
+import { truncateText } from '../../../../functions/domain/truncateText';
 import Banner from '../../../components/Ui/Banner';
 import { useAccount } from '../../../context/AccountContext';
 import { useToday } from '../../../hooks/useToday';
 import { useOverlappingJobs } from '../../../services/api/jobsApi';
+
+const MAX_TITLE_LENGTH = 40;
 
 /** Names the other jobs between `start` and `end`. `jobId` is the job that has that time, if saved. */
 const OverlapWarning = ({ jobId, start, end }) => {
@@ -14,12 +17,13 @@ const OverlapWarning = ({ jobId, start, end }) => {
     return null;
   }
   const [firstJob, ...otherJobs] = jobs;
+  const title = truncateText(firstJob.title, MAX_TITLE_LENGTH);
   const timeText = formatRange(firstJob, { timezone, today });
   const suffix =
     otherJobs.length > 0
       ? ` and ${formatCount(otherJobs.length, 'other job')}`
       : '';
-  return <Banner text={`Overlaps ${firstJob.title} (${timeText})${suffix}`} />;
+  return <Banner text={`Overlaps ${title} (${timeText})${suffix}`} />;
 };
 
 export default OverlapWarning;
