@@ -26,7 +26,7 @@ const DetailRow = ({ label, value, isTotal = false }) => (
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 16, paddingVertical: 12 },
   label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });
 
 export default DetailRow;
