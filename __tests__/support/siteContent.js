@@ -1,6 +1,7 @@
 // Fills an AccountDriver's public site in bulk, without a contact and a job for each post.
 import { randomUUID } from 'node:crypto';
 import { renderPicture } from '../../dev/seed/pictures/renderPicture.js';
+import { openWeekdays } from '../../dev/seed/seedSchedule.js';
 import { DAY_MS, getLocalDate } from '../../functions/domain/dates.js';
 import { buildMediaKey } from '../../functions/domain/media.js';
 import {
@@ -26,13 +27,6 @@ export const PAGE_FIELDS = {
 export const publishPage = async (account, fields = {}) => {
   await account.updateRecord('businessPages', account.accountId, fields);
   await account.runCommand('publishPage');
-};
-
-export const openWeekdays = async (account, weekdays) => {
-  for (const weekday of weekdays) {
-    const id = `${account.accountId}_${weekday}`;
-    await account.updateRecord('availability', id, { closed: false });
-  }
 };
 
 /** Returns `{key, width, height}`. The default image is a sample picture. */

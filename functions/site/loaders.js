@@ -1,8 +1,7 @@
 // Middleware that resolves a URL to an account. Both loaders set these `response.locals`:
-// `reader` (an AccountReader), `account` (its record, with a valid `timezone`) and
+// `reader` (an AccountReader), `account` (its record) and
 // `business` (see views/businessView.js), from which the layout takes its branding.
 import { AccountReader } from '../db/AccountReader.js';
-import { getAccountTimezone } from '../domain/accountTimezone.js';
 import { isAllowedSlug } from '../domain/slugs.js';
 import { findLink } from '../features/links/links.js';
 import { getMediaId } from '../gateways/mediaBytes.js';
@@ -28,7 +27,6 @@ const readAccountLocals = async (context, accountId) => {
     readBusinessPage(reader),
     reader.queryRecords('availability'),
   ]);
-  account.timezone = getAccountTimezone(account);
   const business = buildBusinessView(context.settings.siteUrl, {
     account,
     page,

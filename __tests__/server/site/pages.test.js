@@ -1,3 +1,4 @@
+import { openWeekdays } from '../../../dev/seed/seedSchedule.js';
 import { countReads } from '../../support/countReads.js';
 import {
   fetchListPages,
@@ -11,7 +12,6 @@ import {
   createFullSite,
   createPosts,
   createReviews,
-  openWeekdays,
   publishPage,
   storeSiteImage,
 } from '../../support/siteContent.js';
@@ -33,6 +33,7 @@ describe('the business page', () => {
 
     expect(listTexts(page, 'h1, h2')).toEqual([
       'Sample Plumbing',
+      'How it works',
       'Have a job in mind?',
     ]);
     expect(listTexts(page, '.action-bar a')).toEqual(['Request']);

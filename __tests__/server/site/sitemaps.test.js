@@ -1,3 +1,4 @@
+import { openWeekdays } from '../../../dev/seed/seedSchedule.js';
 import { DAY_MS } from '../../../functions/domain/dates.js';
 import {
   fetchPage,
@@ -8,7 +9,6 @@ import {
   createFullSite,
   createPosts,
   createReviews,
-  openWeekdays,
   publishPage,
 } from '../../support/siteContent.js';
 import { setUpTestServer } from '../../support/testServer.js';

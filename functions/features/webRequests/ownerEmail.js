@@ -1,4 +1,3 @@
-import { getAccountTimezone } from '../../domain/accountTimezone.js';
 import { formatDateTime } from '../../domain/dates.js';
 import { formatPhone, getDialableNumber } from '../../domain/phones.js';
 
@@ -23,7 +22,7 @@ export const buildOwnerEmail = (
 ) => {
   const { subject, summary } = describeSubmission(
     submission,
-    getAccountTimezone(account),
+    account.timezone,
     knownContact,
   );
   const phone = formatPhone(submission.phone);

@@ -1,4 +1,3 @@
-import { getAccountTimezone } from '../../domain/accountTimezone.js';
 import { SERVER_ID_PREFIX, buildRecord } from '../../domain/collections.js';
 import {
   getEmailKey,
@@ -35,7 +34,7 @@ export const saveVisitorContact = (transaction, submission, knownContact) => {
   const getRequestedFields = contact =>
     getStageFields(contact, 'requested', {
       now: createdAt,
-      today: getLocalDate(createdAt, getAccountTimezone(transaction.account)),
+      today: getLocalDate(createdAt, transaction.account.timezone),
     });
 
   if (knownContact) {

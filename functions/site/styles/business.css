@@ -1,5 +1,7 @@
 .services {
-  row-gap: 12px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
+  gap: 12px;
 }
 .icon-row {
   display: flex;
@@ -16,11 +18,15 @@ a.icon-row {
   color: var(--ink);
   line-height: 1.35;
 }
-.about {
+.split {
   display: grid;
+  align-items: start;
   gap: 16px 24px;
 }
-.about p {
+.split h2 + .muted {
+  margin-top: 6px;
+}
+.about {
   font-size: clamp(1.0625rem, 1rem + 0.3vw, 1.1875rem);
 }
 .hours div {
@@ -38,10 +44,17 @@ a.icon-row {
   font-weight: 600;
 }
 @media (min-width: 900px) {
-  .about {
+  .split {
     grid-template-columns: repeat(3, 1fr);
   }
-  .about p {
+  .split > :last-child {
     grid-column: span 2;
+  }
+  .details > :only-child {
+    grid-template-columns: 1fr 2fr;
+    align-items: start;
+  }
+  .details > :only-child > :not(h2) {
+    grid-column: 2;
   }
 }

@@ -20,13 +20,16 @@
   line-height: 1.08;
   letter-spacing: -0.03em;
 }
+.hero h1.long {
+  font-size: clamp(1.5rem, 1.1rem + 1.8vw, 2.5rem);
+}
 .hero .buttons {
   margin-top: 6px;
 }
 @media (min-width: 900px) {
   .hero .container {
     display: grid;
-    grid-template-columns: minmax(0, 1fr) minmax(0, 1.15fr);
+    grid-template-columns: minmax(0, 1fr) minmax(0, 1.25fr);
     align-items: center;
     gap: 48px;
     padding-block: 64px;
@@ -35,9 +38,6 @@
     order: 1;
     margin: 0;
     border-radius: 20px;
-  }
-  .hero-picture :is(img, .van) {
-    aspect-ratio: 3 / 2;
   }
   .hero-text {
     gap: 20px;

@@ -21,7 +21,7 @@
   object-fit: contain;
 }
 .brand-name {
-  font-size: 1.125rem;
+  font-size: clamp(1rem, 4.6vw, 1.125rem);
   font-weight: 800;
   line-height: 1.15;
   letter-spacing: -0.01em;

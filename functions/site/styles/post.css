@@ -1,17 +1,17 @@
 .gallery {
   display: grid;
+  align-items: start;
   gap: clamp(8px, 1.5vw, 16px);
   margin-top: 10px;
 }
 .gallery .photo {
   overflow: hidden;
-  align-content: center;
   border-radius: var(--radius);
 }
 .gallery img {
   width: 100%;
   height: auto;
-  max-height: 640px;
+  max-height: 740px;
   object-fit: contain;
 }
 .post-text {

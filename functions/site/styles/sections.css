@@ -82,6 +82,7 @@ main > .band.closing {
 .closing p {
   margin-top: 8px;
   color: #c5d3e2;
+  text-wrap: balance;
   font-size: 1.125rem;
 }
 .closing .buttons {

@@ -1,16 +1,9 @@
+import {
+  MINUTES_PER_DAY,
+  WEEKDAYS_FROM_MONDAY,
+  WEEKDAY_NAMES,
+} from '../../domain/availability.js';
 import { formatMinuteOfDay } from '../../domain/dates.js';
-
-const DAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-const MINUTES_PER_DAY = 24 * 60;
 
 const formatHours = ({ closed, startMin, endMin }) => {
   if (closed) {
@@ -54,7 +47,7 @@ export const buildHoursView = availability => {
         closes: formatIsoTime(day.endMin),
       });
     }
-    rows.at(-1).days.push(DAY_NAMES[weekday]);
+    rows.at(-1).days.push(WEEKDAY_NAMES[weekday]);
   }
   return rows.map(row => ({ ...row, label: formatDayRange(row.days) }));
 };

@@ -1,6 +1,8 @@
 import { formatDate, getLocalDate } from '../../domain/dates.js';
+import { truncateText } from '../../domain/truncateText.js';
 
 const ANONYMOUS_NAME = 'A customer';
+const MAX_EXCERPT_LENGTH = 280;
 
 /** The allow-list of a visible review. */
 export const buildReviewView = ({ account }, review) => {
@@ -8,6 +10,7 @@ export const buildReviewView = ({ account }, review) => {
   return {
     rating: review.rating,
     text: review.text,
+    excerpt: truncateText(review.text, MAX_EXCERPT_LENGTH),
     name: review.displayName || ANONYMOUS_NAME,
     date,
     dateText: formatDate(date),
