@@ -12,7 +12,7 @@ export const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
 
 const FULL_NUMBER_DIGIT_COUNT = 7;
 const DATE_OR_TIME_PATTERN =
-  /^[\d\s/-]*\d:\d\d|^\d{4}-\d\d-\d\d($|T)|^\d\d?\/\d\d?\/\d{2,4}$/;
+  /\d \d\d?:\d\d|^\d{4}-\d\d-\d\d($|T)|^\d\d?\/\d\d?\/\d{2,4}$/;
 const PHONE_SEPARATOR_PATTERN = /([,;|/\n]|\bor\b)/i;
 const SPACE_BEFORE_LABEL_PATTERN = /(\d) +(?=[a-z][a-z .]{0,20}:)/gi;
 const LABELLED_PHONE_PATTERN = /^([a-z][a-z .]{0,20}):\s*(\S[^]*)$/i;
@@ -29,12 +29,22 @@ export const cleanCell = cell => {
     : text;
 };
 
-export const isImportablePhone = text =>
-  text.length <= MAX_LENGTH.phone &&
-  isPlausiblePhone(text) &&
-  getPhoneKey(text) !== '' &&
-  !DATE_OR_TIME_PATTERN.test(text) &&
-  !SCIENTIFIC_NOTATION_PATTERN.test(text);
+const hasFullNumber = text => getDigits(text).length >= FULL_NUMBER_DIGIT_COUNT;
+
+/** Returns whether the contact form accepts `text` as a phone. */
+export const isStorablePhone = text =>
+  text.length <= MAX_LENGTH.phone && isPlausiblePhone(text);
+
+/** Stricter than `isStorablePhone`: dates, remarks and report footers also contain digits. */
+export const isImportablePhone = text => {
+  const digits = getPhoneKey(text);
+  return (
+    isStorablePhone(text) &&
+    (/[a-z]/i.test(text) ? hasFullNumber(digits) : digits !== '') &&
+    !DATE_OR_TIME_PATTERN.test(text) &&
+    !SCIENTIFIC_NOTATION_PATTERN.test(text)
+  );
+};
 
 /** Stricter than `isImportablePhone`, for a cell whose column has no known heading. */
 export const isPhoneLike = text =>
@@ -42,7 +52,7 @@ export const isPhoneLike = text =>
   hasFullNumber(text) &&
   isImportablePhone(text);
 
-const hasFullNumber = text => getDigits(text).length >= FULL_NUMBER_DIGIT_COUNT;
+export const isContactDetail = text => isValidEmail(text) || isPhoneLike(text);
 
 /** Splits only between full numbers, so "555-0142, ext. 3" and "030/5550142" stay whole. */
 const splitNumbers = text => {
@@ -72,7 +82,7 @@ export const splitPhoneCell = cell =>
       // A numeric cell may have been saved with decimals, or as text with an apostrophe.
       const text = part.trim().replace(/^'?(\d{7,})(\.0+)?$/, '$1');
       const [, label, value = text] = text.match(LABELLED_PHONE_PATTERN) ?? [];
-      return { label, value };
+      return { label: /^phone$/i.test(label) ? '' : label, value };
     });
 
 /** Returns the `{value}` emails of a cell, and the whole cell too if it holds other text. */

@@ -4,6 +4,7 @@ import { collapseWhitespace, truncateText } from '../truncateText.js';
 import {
   SCIENTIFIC_NOTATION_PATTERN,
   isImportablePhone,
+  isStorablePhone,
 } from './cellValues.js';
 import { convertToExtra } from './detailFields.js';
 
@@ -25,16 +26,17 @@ const fitLabel = (extras, label) =>
 const classifyDetails = (entry, extras) => {
   const phones = [];
   const emails = [];
-  // In Curbcard's own export, a number is a phone whatever the Pro labelled it.
+  // Curbcard's own export holds what the Pro chose to save as a phone.
   const isOwnExport = 'kind' in entry.appValues;
+  const isPhone = (label, value) =>
+    isOwnExport
+      ? isStorablePhone(value)
+      : isImportablePhone(value) && !UNCALLABLE_LABEL_PATTERN.test(label);
   const classifyDetail = (noun, { label, value: rawValue, heading }) => {
     const value = rawValue.replace(/\n/g, ' ').trim();
-    const isCallable =
-      noun === 'Phone' &&
-      (isOwnExport || !UNCALLABLE_LABEL_PATTERN.test(label));
     if (isValidEmail(value)) {
       emails.push({ label: fitLabel(extras, label), value });
-    } else if (isCallable && isImportablePhone(value)) {
+    } else if (noun === 'Phone' && isPhone(label, value)) {
       phones.push({ label: fitLabel(extras, label), value });
     } else if (value) {
       extras.push(

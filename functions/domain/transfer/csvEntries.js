@@ -41,11 +41,18 @@ const UNSET_VALUES = new Map([
 /** Removes Google's mark of a primary value, and Outlook's email transport. */
 const cleanLabel = (text = '') => text.replace(/^\*( |$)|^SMTP$/i, '');
 
+const isLabelOf = (labelColumn, column) =>
+  labelColumn.field === `${column.field}Label` &&
+  labelColumn.group === column.group;
+
+const createExtraReader = heading => {
+  const unsetValue = UNSET_VALUES.get(heading.toLowerCase());
+  return (entry, cell) =>
+    addExtra(entry, heading, cell.toLowerCase() === unsetValue ? '' : cell);
+};
+
 const createDetailReader = (column, columns, listName, splitCell) => {
-  const labelColumn = columns.find(
-    ({ field, group }) =>
-      field === `${column.field}Label` && group === column.group,
-  );
+  const labelColumn = columns.find(other => isLabelOf(other, column));
   return (entry, cell, cells) => {
     const cellLabel = cleanLabel(cells[labelColumn?.index]);
     for (const { label = cellLabel, value } of splitCell(cell)) {
@@ -75,11 +82,13 @@ const createCellReader = (column, columns) => {
       return (entry, cell) => entry.notes.push(...parseNotes(cell));
     case 'appField':
       return (entry, cell) => addAppField(entry, column.appField, cell);
-    case 'extra': {
-      const unsetValue = UNSET_VALUES.get(heading.toLowerCase());
-      return (entry, cell) =>
-        addExtra(entry, heading, cell.toLowerCase() === unsetValue ? '' : cell);
-    }
+    case 'phoneLabel':
+    case 'emailLabel':
+      return columns.some(other => isLabelOf(column, other))
+        ? null
+        : createExtraReader(heading);
+    case 'extra':
+      return createExtraReader(heading);
     default:
       return null;
   }
@@ -109,7 +118,9 @@ const readAddresses = (entry, cells, addressColumns) => {
     });
   }
   for (const address of addresses) {
-    const label = cleanLabel(address.addressLabel) || addressColumns[0].label;
+    const label =
+      cleanLabel(address.addressLabel ?? addresses[0].addressLabel) ||
+      addressColumns[0].label;
     addAddress(entry, { ...address, label });
   }
 };

@@ -19,7 +19,7 @@ export const getAddressIdentity = detail =>
 
 /** Returns a detail's value, followed by its town unless the value already names it. */
 export const formatDetail = ({ value, town }) =>
-  town && !value.replace(/\n/g, ', ').includes(`, ${town}`)
+  town && !value.split(/\s*[,\n]\s*/).includes(town)
     ? joinParts([value, town], ', ')
     : value;
 

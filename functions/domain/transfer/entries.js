@@ -68,11 +68,20 @@ export const addAddress = (
   }
 };
 
+const capitalizeLabels = details =>
+  details.map(detail => ({ ...detail, label: capitalizeText(detail.label) }));
+
 /** Returns the import source for contacts chosen from the phone's address book. */
 export const createPhoneSource = phoneContacts => ({
   name: 'Phone contacts',
   rowNoun: 'Contact',
-  entries: phoneContacts.map(({ id, ...fields }, index) =>
-    createEntry(index + 1, fields),
+  entries: phoneContacts.map((contact, index) =>
+    createEntry(index + 1, {
+      name: contact.name,
+      company: contact.company,
+      phones: capitalizeLabels(contact.phones),
+      emails: capitalizeLabels(contact.emails),
+      addresses: capitalizeLabels(contact.addresses),
+    }),
   ),
 });

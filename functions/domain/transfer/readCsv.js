@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { UserError } from '../errors.js';
-import { isValidEmail } from '../fields.js';
-import { cleanCell, isPhoneLike } from './cellValues.js';
-import { recognizeColumns, recognizeHeading } from './columns.js';
+import { cleanCell, isContactDetail } from './cellValues.js';
+import { recognizeColumns } from './columns.js';
+import { recognizeHeading } from './headings.js';
 import { forEachInSlices, yieldToEventLoop } from './slices.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -11,7 +11,8 @@ const LAYOUT_ROW_COUNT = 30;
 const MAX_HEADING_LENGTH = 60;
 const SAMPLE_COUNT = 20;
 
-const isContactDetail = cell => isValidEmail(cell) || isPhoneLike(cell);
+// A row of dashes or other rules only divides a sheet.
+const isBlankCell = cell => /^[\s*=_`~-]*$/.test(cell);
 
 const countHeadings = cells =>
   cells.some(isContactDetail)
@@ -113,7 +114,7 @@ export const readCsv = async (text, onProgress) => {
     const cells = rawCells.map(cleanCell);
     const isTitleOrHeader =
       index <= headerIndex && !cells.some(isContactDetail);
-    if (isTitleOrHeader || !cells.some(Boolean)) {
+    if (isTitleOrHeader || cells.every(isBlankCell)) {
       return;
     }
     rows.push({ row: index + 1, cells });

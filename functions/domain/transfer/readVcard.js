@@ -8,8 +8,9 @@ const MEDIA_PATTERN =
   /^([\w-]+\.)?(photo|logo|sound|key|x-ms-cardpicture)[;:]/i;
 const DETECTION_LENGTH = 1000;
 
+/** A card after a quotation mark is the text of a CSV cell. */
 export const isVcardText = text =>
-  /^\s*begin:vcard\s*$/im.test(text.slice(0, DETECTION_LENGTH));
+  /^([^"]*\n)?\s*begin:vcard\s/i.test(text.slice(0, DETECTION_LENGTH));
 
 /** Joins folded lines and quoted-printable soft breaks, and leaves out embedded media. */
 const unfoldLines = lines => {

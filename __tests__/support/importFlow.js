@@ -1,0 +1,24 @@
+import { getButton, openTab, signIn } from './browser.js';
+
+export const openImportExport = async (page, account) => {
+  await signIn(page, account);
+  await openTab(page, 'More');
+  await getButton(page, 'Import and export').click();
+};
+
+export const openFileChooser = async page => {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose a file').click(),
+  ]);
+  return fileChooser;
+};
+
+export const chooseFile = async (page, content, name = 'customers.csv') => {
+  const fileChooser = await openFileChooser(page);
+  await fileChooser.setFiles({
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  });
+};
