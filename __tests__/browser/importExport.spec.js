@@ -40,9 +40,9 @@ test('the preview accounts for every row', async ({ page, account }) => {
   await chooseFile(page, CSV_TEXT);
   await expect(getText(page, 'Dog: Rex')).toBeVisible();
   await expectNoAxeViolations(page);
-  await getRadio(page, 'Already here 1').click();
+  await getRadio(page, '1 already here').click();
   await expect(getText(page, 'Otto Vale')).toBeVisible();
-  await getRadio(page, 'Skipped 1').click();
+  await getRadio(page, '1 skipped').click();
   await expect(getText(page, 'Add a phone or email')).toBeVisible();
 });
 
@@ -88,7 +88,7 @@ test('case I2: importing the same file again adds nobody', async ({
   await importSampleFile(page);
   await getButton(page, 'Back').click();
   await chooseFile(page, CSV_TEXT);
-  await expect(getRadio(page, 'Already here 2')).toBeChecked();
+  await expect(getRadio(page, '2 already here')).toBeChecked();
   await expect(getButton(page, 'Nobody new to import')).toBeDisabled();
 });
 

@@ -70,6 +70,11 @@ test.each([
     /Row 2 has a quotation mark/,
   ],
   ['no rows', 'Name,Phone\n', /no contacts/],
+  [
+    'thousands of columns',
+    'Otto Vale,303-555-0143,'.repeat(1001),
+    /2000 columns/,
+  ],
   ['no bytes', '', /no contacts/],
 ])('a file with %s is refused with the cause', (_, content, expectedMessage) =>
   expect(readSource(content)).rejects.toThrow(expectedMessage),

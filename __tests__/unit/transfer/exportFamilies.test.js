@@ -118,7 +118,7 @@ test('a home-made sheet: columns with no field go into a note', async () => {
       name: 'Otto Vale',
       phones: ['303-555-0142'],
       notes: [
-        'Customer #: 1042\nPhone Type: Android\nDog: Rex\nLast Phone Call: March 2026\nEmail Label: Spring',
+        'Customer #: 1042\nPhone Type: Android\nDog: Rex\nEmail Label: Spring\nLast Phone Call: March 2026',
       ],
     },
   ]);

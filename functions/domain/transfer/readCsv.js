@@ -8,6 +8,7 @@ import { forEachInSlices, yieldToEventLoop } from './slices.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 100000;
 const LAYOUT_ROW_COUNT = 30;
+const MAX_COLUMN_COUNT = 2000;
 const MAX_HEADING_LENGTH = 60;
 const SAMPLE_COUNT = 20;
 
@@ -126,6 +127,14 @@ export const readCsv = async (text, onProgress) => {
     });
   };
   await forEachInSlices(parsedRows, addRow, onProgress);
+  if (
+    samplesByColumn.filter(samples => samples.length > 0).length >
+    MAX_COLUMN_COUNT
+  ) {
+    throw new UserError(
+      `This file has more than ${MAX_COLUMN_COUNT} columns. Put each contact on its own row.`,
+    );
+  }
 
   return {
     rows,

@@ -10,6 +10,7 @@ import Card from '../../../components/Ui/Card';
 import PagedList from '../../../components/Ui/PagedList';
 import Row from '../../../components/Ui/Row';
 import Screen from '../../../components/Ui/Screen';
+import WrappingRow from '../../../components/Ui/WrappingRow';
 import {
   useDuplicates,
   useMarkDistinct,
@@ -22,7 +23,9 @@ const PairCard = ({ pair, onOpenContact, onDismiss, onReview }) => {
   const contactIds = contacts.map(({ id }) => id);
   return (
     <Card>
-      <Badge label={pair.reason} tone="amber" />
+      <WrappingRow>
+        <Badge label={pair.reason} tone="amber" />
+      </WrappingRow>
       <View>
         {contacts.map(contact => (
           <Row

@@ -23,22 +23,22 @@ const TITLE = 'Import preview';
 
 const OUTCOMES = {
   added: {
-    label: 'To add',
-    savedLabel: 'Added',
+    label: 'to add',
+    savedLabel: 'added',
     empty: {
       title: 'Nobody new',
       message: 'Everyone is already here or was skipped.',
     },
   },
   existing: {
-    label: 'Already here',
+    label: 'already here',
     empty: {
       title: 'Nobody was here already',
       message: 'People who were in your book before would be listed here.',
     },
   },
   skipped: {
-    label: 'Skipped',
+    label: 'skipped',
     empty: {
       title: 'Nothing skipped',
       message: 'Everyone has a name, and a phone or email.',
@@ -49,7 +49,7 @@ const OUTCOMES = {
 const listOutcomeOptions = (plan, isSaved) =>
   Object.entries(OUTCOMES).map(([value, { label, savedLabel = label }]) => ({
     value,
-    label: `${isSaved ? savedLabel : label} ${plan[value].length.toLocaleString('en-US')}`,
+    label: `${plan[value].length.toLocaleString('en-US')} ${isSaved ? savedLabel : label}`,
   }));
 
 const getItemKey = item => String(item.row);
