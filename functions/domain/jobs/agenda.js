@@ -22,12 +22,15 @@ export const getDateRange = (firstDate, lastDate, timezone) => ({
  * A job that spans days is listed on each of them.
  */
 export const buildAgenda = (jobs, dates, timezone) => {
-  const range = getDateRange(dates[0], dates[dates.length - 1], timezone);
+  const midnights = listDates(dates[0], dates.length + 1).map(date =>
+    getInstant(date, 0, timezone),
+  );
+  const range = { start: midnights[0], end: midnights[dates.length] };
   const jobsInRange = jobs
     .filter(job => overlapsRange(job, range) && job.status !== 'cancelled')
     .sort(compareByStart);
-  return dates.map(date => {
-    const dayRange = getDateRange(date, date, timezone);
+  return dates.map((date, index) => {
+    const dayRange = { start: midnights[index], end: midnights[index + 1] };
     return {
       date,
       jobs: jobsInRange.filter(job => overlapsRange(job, dayRange)),

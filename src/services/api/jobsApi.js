@@ -34,10 +34,10 @@ const LATEST_NOTE_COUNT = 3;
 
 export const useJob = jobId => useRecord('jobs', jobId);
 
-/** Returns the newest unpinned notes about the contact of `job`. */
+/** Returns the newest unpinned notes written about the contact since `job` was created. */
 export const useLatestNotes = job =>
   useRecordsBy('notes', 'contactId', job.contactId)
-    .data.filter(note => !note.pinned)
+    .data.filter(note => !note.pinned && note.createdAt >= job.createdAt)
     .slice(0, LATEST_NOTE_COUNT);
 
 export const useTodayJobs = () => {

@@ -61,11 +61,11 @@ const JobDetailScreen = ({ navigation, route }) => {
         <ContactRow contactId={job.contactId} />
       </Panel>
       <PinnedNotes contactId={job.contactId} />
+      <LatestNotes job={job} />
       <BookingDetailsCard job={job} />
       <DeliveryStatus recordId={job.id} />
       <JobLocationCard job={job} />
       <JobPhotosSection job={job} />
-      <LatestNotes job={job} />
       <JobBillingSection job={job} />
       <JobReviewSection job={job} />
       {isOpenJob(job) && !isRequest && <CancelJobButton job={job} />}
