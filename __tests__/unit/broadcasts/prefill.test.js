@@ -45,6 +45,13 @@ test('a title that names the customer is replaced by the service', () => {
   ).toBe('Sinks');
 });
 
+test.each(['Sample kitchen', "Avery's sink"])(
+  'the title "%s" is not prefilled',
+  title => {
+    expect(buildPrefill({ title }).title).toBe('Finished job');
+  },
+);
+
 test('no field repeats a name or address from the job', () => {
   const prefill = buildPrefill({
     title: 'Avery Sample',

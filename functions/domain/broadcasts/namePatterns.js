@@ -26,6 +26,10 @@ const markInitial = letter => `${letter}initial`;
 export const markAmbiguousInitials = text =>
   text.replace(/\b[ai](?=\.\s*\p{L}{2})/giu, markInitial);
 
+const removeRemarks = name => name.replace(/\(.*?\)/g, ' ');
+
+const isSignificantWord = word => word.length > 1 && word !== 'and';
+
 const splitNameWords = name =>
   splitWords(name).filter(word => !TITLES.includes(word));
 
@@ -33,7 +37,7 @@ const splitNameWords = name =>
 const listLeadingWords = name =>
   name
     .split(/[&/,]|\band\b/i)
-    .map(part => splitNameWords(part).find(word => word.length > 1))
+    .map(part => splitNameWords(part).find(isSignificantWord))
     .filter(Boolean);
 
 /** Matches two of the name's `words` in either order, with any of its others between them. */
@@ -50,7 +54,7 @@ const listPairPatterns = (leadingWord, otherWord, words) => {
 
 /** Returns patterns for the ways to write the full `name`. A first name alone matches none. */
 export const listNamePatterns = name => {
-  const bareName = name.replace(/\(.*?\)/g, ' ');
+  const bareName = removeRemarks(name);
   const words = splitNameWords(bareName);
   const joinedName = words.join('');
   if (joinedName.length < 2 || AMBIGUOUS_NAMES.includes(joinedName)) {
@@ -63,8 +67,14 @@ export const listNamePatterns = name => {
       : buildPhrasePattern(wholeName + NAME_ENDING),
     ...listLeadingWords(bareName).flatMap(leadingWord =>
       words
-        .filter(word => word.length > 1 && ![leadingWord, 'and'].includes(word))
+        .filter(word => isSignificantWord(word) && word !== leadingWord)
         .flatMap(word => listPairPatterns(leadingWord, word, words)),
     ),
   ];
 };
+
+/** Returns a pattern for each single word of `name`. */
+export const listNameWordPatterns = name =>
+  splitNameWords(removeRemarks(name))
+    .filter(isSignificantWord)
+    .map(word => buildPhrasePattern(word + NAME_ENDING));

@@ -1,5 +1,5 @@
 import { chooseDefaultPhotos } from './photos.js';
-import { createPrivacyCheck } from './privacy.js';
+import { createPrivacyCheck, hasNameWord } from './privacy.js';
 
 const FALLBACK_TITLE = 'Finished job';
 
@@ -17,14 +17,18 @@ export const buildBroadcastPrefill = ({ account, job, contact, photos }) => {
     job.town,
     isAtContactAddress && contact?.town,
   );
-  const title = choosePublicText(job.title, job.service, FALLBACK_TITLE);
+  // Jobs are often titled by surname, and the Pro did not write that title for the public.
+  const [jobTitle, service] = [job.title, job.service].map(text =>
+    hasNameWord(text, contact?.name ?? '') ? '' : text,
+  );
+  const title = choosePublicText(jobTitle, service) || FALLBACK_TITLE;
   const credit = endSentence(
     `Another job finished${areaLabel && ` in ${areaLabel}`} by ${account.businessName}`,
   );
   return {
     title,
     body: choosePublicText(`${endSentence(title)} ${credit}`),
-    service: choosePublicText(job.service),
+    service: choosePublicText(service),
     areaLabel,
     photoIds: chooseDefaultPhotos(photos).map(photo => photo.id),
   };

@@ -1,6 +1,10 @@
 import { listAddresses } from '../contacts/details.js';
 import { listAddressPatterns } from './addressPatterns.js';
-import { listNamePatterns, markAmbiguousInitials } from './namePatterns.js';
+import {
+  listNamePatterns,
+  listNameWordPatterns,
+  markAmbiguousInitials,
+} from './namePatterns.js';
 import { splitWords } from './wordPatterns.js';
 
 const createMatcher = patterns => {
@@ -31,3 +35,7 @@ export const createPrivacyCheck = (job, contact) => {
     return hasAddress(text) ? 'street address' : null;
   };
 };
+
+/** Stricter than the privacy check: true for a first or last name alone, as in "Sample kitchen". */
+export const hasNameWord = (text, name) =>
+  createMatcher(listNameWordPatterns(name))(text);

@@ -15,7 +15,7 @@ const JobBroadcastSection = ({ job }) => {
   const { page, photos, broadcast } = source;
   if (broadcast?.published) {
     return (
-      <Card title="On your web page">
+      <Card title={page.published ? 'On your web page' : 'Broadcast'}>
         <BroadcastRow broadcast={broadcast} />
         {page.published && (
           <PostLinkButtons page={page} broadcast={broadcast} />

@@ -9,10 +9,10 @@ const FIELDS = ['logoKey', 'coverKey'];
 
 const PagePicturesScreen = ({ page }) => {
   const discardImage = useDiscardImage();
-  const discardReplacedImages = values =>
+  const discardReplacedImages = (values, baseValues) =>
     FIELDS.filter(
-      field => page[field] && page[field] !== values[field],
-    ).forEach(field => discardImage(page[field]));
+      field => baseValues[field] && baseValues[field] !== values[field],
+    ).forEach(field => discardImage(baseValues[field]));
   const form = usePageForm({
     page,
     fields: FIELDS,

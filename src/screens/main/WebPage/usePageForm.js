@@ -5,7 +5,7 @@ import { useForm } from '../../../hooks/useForm';
 import { useUpdateBusinessPage } from '../../../services/api/webPageApi';
 import { showToast } from '../../../utils/toast';
 
-/** A form for some `fields` of the page. After saving it calls `onSaved(values)` and goes back. */
+/** A form for some `fields` of the page. After saving it calls `onSaved(values, baseValues)` and goes back. */
 export const usePageForm = ({ page, fields, draftKey, onSaved }) => {
   const navigation = useNavigation();
   const { businessName } = useAccount();
@@ -20,7 +20,7 @@ export const usePageForm = ({ page, fields, draftKey, onSaved }) => {
     schema: businessPageSchema.pick(fields),
     onSubmit: async (values, baseValues) => {
       await updatePage.mutateAsync({ values, baseValues });
-      onSaved?.(values);
+      onSaved?.(values, baseValues);
       showToast('Saved');
       navigation.goBack();
     },
