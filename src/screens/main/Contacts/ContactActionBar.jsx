@@ -2,12 +2,12 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import ActionBar from '../../../components/Ui/ActionBar';
 import { useContactActions } from '../../../services/api/callsApi';
 import NoteSheet from '../Notes/NoteSheet';
 
-const ContactActionBar = ({ contact }) => {
+const ContactActionBar = ({ contact, onNoteSaved }) => {
   const { callContact, textContact, emailContact } = useContactActions();
   const [isAddingNote, setIsAddingNote] = useState(false);
   const contactActions = contact.phone
@@ -35,6 +35,7 @@ const ContactActionBar = ({ contact }) => {
       {isAddingNote && (
         <NoteSheet
           contactId={contact.id}
+          onSaved={onNoteSaved}
           onClose={() => setIsAddingNote(false)}
         />
       )}
@@ -42,4 +43,4 @@ const ContactActionBar = ({ contact }) => {
   );
 };
 
-export default memo(ContactActionBar);
+export default ContactActionBar;

@@ -9,35 +9,39 @@ import WrappingRow from '../../../components/Ui/WrappingRow';
 import { colors } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
 import CallButton from './CallButton';
-import { getContactBadge } from './stageDisplay';
+import { KIND_BADGES, getContactBadge } from './stageDisplay';
 
 /** A list row. `excerpt` is the line that a search matched. `onSelect` gets the contact's id. */
-const ContactCard = ({ contact, excerpt, hasCallButton, onSelect }) => (
-  <Row
-    isCard
-    leading={<Avatar name={contact.name} />}
-    action={hasCallButton && <CallButton contact={contact} />}
-    onPress={() => onSelect(contact.id)}
-  >
-    <WrappingRow>
-      <AppText variant="rowTitle" numberOfLines={2}>
-        {contact.name}
+const ContactCard = ({ contact, excerpt, hasCallButton, onSelect }) => {
+  const badge = getContactBadge(contact);
+  return (
+    <Row
+      isCard
+      leading={<Avatar name={contact.name} />}
+      action={hasCallButton && <CallButton contact={contact} />}
+      onPress={() => onSelect(contact.id)}
+    >
+      <WrappingRow>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {contact.name}
+        </AppText>
+        {/* Most of a book is customers, so only the others are marked. */}
+        {badge !== KIND_BADGES.customer && <Badge {...badge} />}
+        <PendingBadge record={contact} />
+      </WrappingRow>
+      <AppText variant="secondary" numberOfLines={1}>
+        {joinDetails(
+          formatPhone(contact.phone) || contact.email,
+          contact.company || contact.town,
+        )}
       </AppText>
-      <Badge {...getContactBadge(contact)} />
-      <PendingBadge record={contact} />
-    </WrappingRow>
-    <AppText variant="secondary" numberOfLines={1}>
-      {joinDetails(
-        formatPhone(contact.phone) || contact.email,
-        contact.company || contact.town,
-      )}
-    </AppText>
-    {excerpt ? (
-      <AppText variant="secondary" color={colors.accent} numberOfLines={2}>
-        {excerpt}
-      </AppText>
-    ) : null}
-  </Row>
-);
+      {excerpt ? (
+        <AppText variant="secondary" color={colors.accent} numberOfLines={2}>
+          {excerpt}
+        </AppText>
+      ) : null}
+    </Row>
+  );
+};
 
 export default memo(ContactCard);

@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useRef } from 'react';
 import Banner from '../../../components/Ui/Banner';
 import IconButton from '../../../components/Ui/IconButton';
 import MissingRecordScreen from '../../../components/Ui/MissingRecordScreen';
@@ -19,6 +20,7 @@ const ContactDetailScreen = ({ navigation, route }) => {
   const { contactId } = route.params;
   const { data: contact } = useContact(contactId);
   const isFilled = useIsFilled();
+  const timelineRef = useRef(null);
   if (!contact) {
     return <MissingRecordScreen title="Contact" />;
   }
@@ -41,10 +43,18 @@ const ContactDetailScreen = ({ navigation, route }) => {
           />
         </>
       }
-      footer={<ContactActionBar contact={contact} />}
+      footer={
+        <ContactActionBar
+          contact={contact}
+          onNoteSaved={({ pinned }) =>
+            timelineRef.current.scrollToNewNote(pinned)
+          }
+        />
+      }
       isScrollable={false}
     >
       <ContactTimeline
+        ref={timelineRef}
         contactId={contactId}
         header={
           <>

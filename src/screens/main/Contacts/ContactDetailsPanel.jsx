@@ -9,6 +9,7 @@ import {
   listPhones,
 } from '../../../../functions/domain/contacts/details';
 import { formatPhone } from '../../../../functions/domain/phones';
+import { formatDetail } from '../../../../functions/domain/transfer/detailFields';
 import DetailRow from '../../../components/Ui/DetailRow';
 import IconButton from '../../../components/Ui/IconButton';
 import Panel from '../../../components/Ui/Panel';
@@ -60,7 +61,7 @@ const ContactDetailsPanel = ({ contact }) => {
           leading={<MapPin {...ICON_PROPS} />}
           title={value || town}
           subtitle={joinDetails(label, value && town)}
-          onPress={() => openMaps([value, town].filter(Boolean).join(', '))}
+          onPress={() => openMaps(formatDetail({ value, town }))}
         />
       ))}
       {contact.town && !contact.address ? (

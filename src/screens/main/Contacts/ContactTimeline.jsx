@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import PagedList from '../../../components/Ui/PagedList';
 import { useContactHistory } from '../../../services/api/contactsApi';
@@ -8,22 +8,39 @@ import TimelineHeader from './TimelineHeader';
 import TimelineItem from './TimelineItem';
 import WorkCard from './WorkCard';
 
+const HISTORY_HEADER_HEIGHT = 150;
+
 const getItemType = item => item.collection;
 
 /** The contact's totals and history. `header` and `footer` scroll with them. */
-const ContactTimeline = ({ contactId, header, footer }) => {
+const ContactTimeline = ({ ref, contactId, header, footer }) => {
   const { timeline, noteConflicts, ...totals } =
     useContactHistory(contactId).data;
-  const [collection, setCollection] = useState(null);
+  const [chosenCollection, setChosenCollection] = useState(null);
   const [editedNote, setEditedNote] = useState(null);
-  const rows = collection
-    ? timeline.filter(item => item.collection === collection)
-    : timeline;
+  const listRef = useRef(null);
+  const filteredItems = timeline.filter(
+    item => item.collection === chosenCollection,
+  );
+  const isFiltered = filteredItems.length > 0;
+
+  useImperativeHandle(ref, () => ({
+    scrollToNewNote(isPinned) {
+      const historyOffset =
+        listRef.current.getFirstItemOffset() - HISTORY_HEADER_HEIGHT;
+      setChosenCollection(null);
+      listRef.current.scrollToOffset({
+        offset: isPinned ? 0 : historyOffset,
+        animated: true,
+      });
+    },
+  }));
 
   return (
     <>
       <PagedList
-        list={{ rows }}
+        ref={listRef}
+        list={{ rows: isFiltered ? filteredItems : timeline }}
         getItemType={getItemType}
         header={
           <>
@@ -34,9 +51,9 @@ const ContactTimeline = ({ contactId, header, footer }) => {
             <WorkCard contactId={contactId} {...totals} />
             <TimelineHeader
               contactId={contactId}
-              collection={collection}
-              isEmpty={rows.length === 0}
-              onFilter={setCollection}
+              timeline={timeline}
+              collection={isFiltered ? chosenCollection : null}
+              onFilter={setChosenCollection}
             />
           </>
         }

@@ -18,7 +18,7 @@ const SaveRequestDetailsButton = ({ request }) => {
     Object.keys(values).length > 0 && (
       <Button
         label="Save the new details"
-        variant="tinted"
+        variant="link"
         isBusy={isPending}
         onPress={() => updateContact({ contact, values }).catch(showErrorToast)}
       />

@@ -1,34 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/Ui/AppText';
 import Button from '../../../components/Ui/Button';
 import Chips from '../../../components/Ui/Chips';
 
-const FILTER_OPTIONS = [
-  {
-    value: null,
-    label: 'All',
-    emptyText: 'Notes, jobs, quotes and invoices will show here.',
-  },
-  {
-    value: 'notes',
-    label: 'Notes',
-    emptyText: 'No notes here. Pinned ones are at the top.',
-  },
-  { value: 'jobs', label: 'Jobs', emptyText: 'No jobs yet.' },
-  { value: 'quotes', label: 'Quotes', emptyText: 'No quotes yet.' },
-  { value: 'invoices', label: 'Invoices', emptyText: 'No invoices yet.' },
-  {
-    value: 'webRequests',
-    label: 'Web requests',
-    emptyText: 'No web requests yet.',
-  },
+const COLLECTION_OPTIONS = [
+  { value: 'notes', label: 'Notes' },
+  { value: 'jobs', label: 'Jobs' },
+  { value: 'quotes', label: 'Quotes' },
+  { value: 'invoices', label: 'Invoices' },
+  { value: 'webRequests', label: 'Web requests' },
 ];
 
-/** `collection` is the kind of record shown, or null for all. */
-const TimelineHeader = ({ contactId, collection, isEmpty, onFilter }) => {
+/** `collection` is the kind of record shown, or null for all. Only the kinds in `timeline` are offered. */
+const TimelineHeader = ({ contactId, timeline, collection, onFilter }) => {
   const navigation = useNavigation();
+  const options = COLLECTION_OPTIONS.filter(({ value }) =>
+    timeline.some(item => item.collection === value),
+  );
   return (
     <View>
       <View style={styles.titleRow}>
@@ -43,16 +32,17 @@ const TimelineHeader = ({ contactId, collection, isEmpty, onFilter }) => {
           }
         />
       </View>
-      <Chips
-        isScrollable
-        label="Show"
-        options={FILTER_OPTIONS}
-        value={collection}
-        onSelect={onFilter}
-      />
-      {isEmpty && (
+      {options.length > 1 && (
+        <Chips
+          label="Show"
+          options={[{ value: null, label: 'All' }, ...options]}
+          value={collection}
+          onSelect={onFilter}
+        />
+      )}
+      {timeline.length === 0 && (
         <AppText variant="secondary" style={styles.emptyText}>
-          {FILTER_OPTIONS.find(({ value }) => value === collection).emptyText}
+          Notes, jobs, quotes and invoices will show here.
         </AppText>
       )}
     </View>
@@ -69,4 +59,4 @@ const styles = StyleSheet.create({
   emptyText: { paddingTop: 20, paddingBottom: 8, textAlign: 'center' },
 });
 
-export default memo(TimelineHeader);
+export default TimelineHeader;

@@ -13,8 +13,10 @@ import {
 } from '../../../services/api/notesApi';
 import { showErrorToast, showToast } from '../../../utils/toast';
 
-/** Adds a note to the contact, or edits `note`. */
-const NoteSheet = ({ contactId, note, onClose }) => {
+const showSavedToast = () => showToast('Note saved');
+
+/** Adds a note to the contact, or edits `note`. `onSaved` gets the saved values. */
+const NoteSheet = ({ contactId, note, onSaved = showSavedToast, onClose }) => {
   const { mutateAsync: saveNote } = useSaveNote();
   const { mutateAsync: deleteNote, isPending: isDeleting } = useDeleteNote();
   const { mutateAsync: restoreNote } = useRestoreNote();
@@ -29,6 +31,7 @@ const NoteSheet = ({ contactId, note, onClose }) => {
         values,
       });
       onClose();
+      onSaved(values);
     },
   });
 

@@ -3,7 +3,7 @@ import { foldText } from '../../../../functions/domain/text';
 import { Emitter } from '../../../utils/Emitter';
 import { SortedIndex } from '../SortedIndex';
 import { buildSearchText } from './contactText';
-import { includesAllTerms, includesAnyTerm } from './terms';
+import { rankContacts } from './rankContacts';
 
 /** The collections whose changes can alter a result or its order. */
 export const SEARCHED_COLLECTIONS = ['contacts', ...HISTORY_COLLECTIONS];
@@ -25,29 +25,6 @@ const createEntry = contact => {
   };
 };
 
-/** Returns the contacts of the first `limit` matches by rank. Each rank keeps the order of `matches`. */
-const rankMatches = (matches, terms, limit) => {
-  const prefixes = terms.map(term => ` ${term}`);
-  const prefixMatches = [];
-  const partialNameMatches = [];
-  const otherMatches = [];
-  for (
-    let index = 0;
-    index < matches.length && prefixMatches.length < limit;
-    index += 1
-  ) {
-    const { contact, nameText } = matches[index].record;
-    if (includesAllTerms(nameText, prefixes)) {
-      prefixMatches.push(contact);
-    } else if (includesAnyTerm(nameText, terms)) {
-      partialNameMatches.push(contact);
-    } else {
-      otherMatches.push(contact);
-    }
-  }
-  return prefixMatches.concat(partialNameMatches, otherMatches).slice(0, limit);
-};
-
 /**
  * Holds one normalized string per contact and scans them. A change re-indexes only the contacts
  * that it touches. Large amounts are indexed in batches between frames; emits after each batch.
@@ -58,6 +35,7 @@ class SearchIndex extends Emitter {
   #changedIds = new Set();
   #unindexedEntries = [];
   #sortedIndexes;
+  #entriesByOrder = {};
   #isBatchScheduled = false;
 
   constructor(records) {
@@ -88,12 +66,7 @@ class SearchIndex extends Emitter {
   /** Returns up to `limit` contacts that pass `filter` and have all `terms`. `order` is name or activity. */
   findContacts({ terms, limit, order = 'name', filter = acceptAll }) {
     this.#replaceChangedEntries();
-    const matches = this.#sortedIndexes[order].listEntriesAfter(
-      null,
-      terms.length > 0 ? Infinity : limit,
-      entry => includesAllTerms(entry.text, terms) && filter(entry.contact),
-    );
-    return rankMatches(matches, terms, limit);
+    return rankContacts(this.#listEntries(order), { terms, filter, limit });
   }
 
   /** Only records the ids, because the store's other indexes may not have these changes yet. */
@@ -109,6 +82,13 @@ class SearchIndex extends Emitter {
     this.#scheduleBatch();
   }
 
+  #listEntries(order) {
+    this.#entriesByOrder[order] ??= this.#sortedIndexes[order]
+      .listEntriesAfter(null, Infinity, acceptAll)
+      .map(({ record }) => record);
+    return this.#entriesByOrder[order];
+  }
+
   #addEntry(contact) {
     const entry = createEntry(contact);
     this.#entriesById.set(entry.id, entry);
@@ -117,6 +97,9 @@ class SearchIndex extends Emitter {
   }
 
   #replaceChangedEntries() {
+    if (this.#changedIds.size === 0) {
+      return;
+    }
     const changes = Array.from(this.#changedIds, id => {
       const before = this.#entriesById.get(id);
       const contact = this.#records.getRecord('contacts', id);
@@ -124,6 +107,7 @@ class SearchIndex extends Emitter {
       return { before, after: contact ? this.#addEntry(contact) : undefined };
     });
     this.#changedIds.clear();
+    this.#entriesByOrder = {};
     Object.values(this.#sortedIndexes).forEach(index =>
       index.applyChanges('entries', changes),
     );
@@ -150,7 +134,7 @@ class SearchIndex extends Emitter {
     this.#indexLatestEntries(BATCH_SIZE);
     if (this.isComplete) {
       // Sorts now, so that the first keystroke does not have to.
-      this.#sortedIndexes.name.listEntriesAfter(null, 0, acceptAll);
+      this.#listEntries('name');
     } else {
       this.#scheduleBatch();
     }

@@ -1,0 +1,39 @@
+import { expect, getButton, getField, openTab, signIn } from './browser.js';
+
+export const INES = { name: 'Ines Vale', phone: '(303) 555-0142' };
+
+export const getContactRow = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+export const getChoice = (scope, name) =>
+  scope.getByRole('radio', { name, exact: true });
+
+export const openContact = async (page, name = INES.name) => {
+  await openTab(page, 'Leads and Customers');
+  await getContactRow(page, name).click();
+  await getButton(page, 'Add note').waitFor();
+};
+
+/** Signs in to an account that has contacts, and waits until the whole account is on the device. */
+export const signInAndFill = async (page, account) => {
+  await signIn(page, account);
+  await page.getByRole('button', { name: /^Customers: \d/ }).waitFor();
+};
+
+export const addNote = async (page, body) => {
+  await getButton(page, 'Add note').click();
+  await getField(page, 'Note').fill(body);
+  await getButton(page, 'Save').click();
+};
+
+/** Polls the server's live records of `collection`. */
+export const expectRecords = (account, collection) =>
+  expect.poll(() => account.queryRecords(collection));
+
+/** Returns a live array of the URLs that the app hands to other apps. Call it before the page loads. */
+export const recordOpenedUrls = async page => {
+  const urls = [];
+  await page.exposeFunction('recordOpenedUrl', url => urls.push(url));
+  await page.addInitScript('window.open = url => window.recordOpenedUrl(url)');
+  return urls;
+};
