@@ -4,7 +4,7 @@ import { MAX_LENGTH } from '../limits.js';
 import { getDigits, isPlausiblePhone } from '../phones.js';
 
 /** Google joins several values in one cell with this. */
-export const GOOGLE_SEPARATOR = /(?:^| ):::(?= |$)/;
+export const GOOGLE_SEPARATOR = ':::';
 /** Cells that a spreadsheet would evaluate, and cells that look like their escaped form. */
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 /** A long number that a spreadsheet has rounded, such as 3.03556E+09. */

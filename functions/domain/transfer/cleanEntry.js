@@ -7,6 +7,7 @@ import {
   isStorablePhone,
 } from './cellValues.js';
 import { convertToExtra } from './detailFields.js';
+import { isOwnExport } from './entries.js';
 
 const UNCALLABLE_LABEL_PATTERN = /(\b|home|work|other)fax\b|\bpager\b/i;
 
@@ -27,9 +28,8 @@ const classifyDetails = (entry, extras) => {
   const phones = [];
   const emails = [];
   // Curbcard's own export holds what the Pro chose to save as a phone.
-  const isOwnExport = 'kind' in entry.appValues;
   const isPhone = (label, value) =>
-    isOwnExport
+    isOwnExport(entry)
       ? isStorablePhone(value)
       : isImportablePhone(value) && !UNCALLABLE_LABEL_PATTERN.test(label);
   const classifyDetail = (noun, { label, value: rawValue, heading }) => {

@@ -11,6 +11,7 @@ import {
   addExtra,
   addText,
   createEntry,
+  isOwnExport,
   joinParts,
 } from './entries.js';
 import { parseNotes } from './noteText.js';
@@ -108,10 +109,14 @@ const groupAddressColumns = columns => {
   ];
 };
 
+/** Curbcard's own export has one address in a cell, whatever text it contains. */
+const splitAddressCell = (entry, cell = '') =>
+  isOwnExport(entry) ? [cell] : cell.split(GOOGLE_SEPARATOR);
+
 const readAddresses = (entry, cells, addressColumns) => {
   const addresses = [];
   for (const { index, field } of addressColumns) {
-    cells[index]?.split(GOOGLE_SEPARATOR).forEach((part, addressIndex) => {
+    splitAddressCell(entry, cells[index]).forEach((part, addressIndex) => {
       addresses[addressIndex] ??= {};
       const address = addresses[addressIndex];
       address[field] = joinParts([address[field], part.trim()], ', ');

@@ -21,6 +21,8 @@ export const createEntry = (row, fields = {}) => ({
   ...fields,
 });
 
+export const isOwnExport = entry => 'kind' in entry.appValues;
+
 export const joinParts = (parts, separator) =>
   parts.filter(Boolean).join(separator);
 
