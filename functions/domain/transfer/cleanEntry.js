@@ -61,14 +61,19 @@ const getMissingDetailReason = entry => {
 };
 
 /**
- * Returns `entry` with only valid values within their limits; the rest moves to `extras`.
+ * Returns a copy of `entry` with only valid values within their limits; the rest moves to `extras`.
  * Sets `skipReason` when no contact can be made of it.
  */
 export const cleanEntry = entry => {
   const fullName = collapseWhitespace(entry.name || entry.company);
   const extras = entry.extras.filter(({ value }) => value !== fullName);
+  const { phones, emails } = classifyDetails(entry, extras);
   const cleaned = {
-    ...entry,
+    row: entry.row,
+    appValues: entry.appValues,
+    skipReason: entry.skipReason,
+    combinedRows: [],
+    notes: [...entry.notes],
     extras,
     name: fitText(extras, 'Name', fullName, MAX_LENGTH.name),
     company: fitText(
@@ -79,7 +84,8 @@ export const cleanEntry = entry => {
     ),
     source: fitText(extras, 'Source', entry.source, MAX_LENGTH.source),
     need: fitText(extras, 'What they need', entry.need, MAX_LENGTH.need),
-    ...classifyDetails(entry, extras),
+    phones,
+    emails,
     addresses: entry.addresses.map(({ label, value, town }) => ({
       label: fitLabel(extras, label),
       value: fitText(extras, 'Address', value, MAX_LENGTH.address),

@@ -113,9 +113,7 @@ export const planImport = async (source, existingContacts, onProgress) => {
     if (earlierEntry) {
       combineEntries(earlierEntry, entry);
     } else {
-      newEntries.push(
-        Object.assign(entry, { notes: [...entry.notes], combinedRows: [] }),
-      );
+      newEntries.push(entry);
     }
     keys.forEach(key => newEntriesByKey.set(key, earlierEntry ?? entry));
   };

@@ -1,6 +1,6 @@
 import { forEachInSlices } from './slices.js';
 import { readCardEntry } from './vcardEntries.js';
-import { isQuotedPrintable } from './vcardProperties.js';
+import { createPropertyParser, isQuotedPrintable } from './vcardProperties.js';
 
 const BEGIN_PATTERN = /^\s*begin:vcard\s*$/i;
 const END_PATTERN = /^\s*end:vcard\W*$/i;
@@ -40,11 +40,16 @@ const unfoldLines = lines => {
 
 /** Returns one entry for each card of a vCard 2.1, 3.0 or 4.0 `text` with LF line endings. */
 export const readVcard = async (text, onProgress) => {
+  const parseProperty = createPropertyParser();
   const entries = [];
   let cardLines = null;
   const closeCard = ({ isComplete }) => {
     if (cardLines) {
-      const entry = readCardEntry(entries.length + 1, unfoldLines(cardLines));
+      const entry = readCardEntry(
+        entries.length + 1,
+        unfoldLines(cardLines),
+        parseProperty,
+      );
       if (!isComplete) {
         entry.skipReason = 'This card is cut off before its END:VCARD line';
       }

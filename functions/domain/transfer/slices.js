@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 25;
+const SLICE_DURATION_MS = 40;
 
 export const yieldToEventLoop = () =>
   new Promise(resolve => setTimeout(resolve, 0));

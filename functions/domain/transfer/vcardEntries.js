@@ -9,25 +9,11 @@ import {
   joinParts,
 } from './entries.js';
 import { parseNotes } from './noteText.js';
-import {
-  getExtensionName,
-  isSyntaxError,
-  parseProperty,
-} from './vcardProperties.js';
+import { getExtensionName, isSyntaxError } from './vcardProperties.js';
 
 // Properties that describe the card rather than the person.
 const METADATA_PATTERN =
   /^(version|prodid|rev|uid|class|kind|clientpidmap|x-(id|etag|abadr|ablabel|abuid|abshowas|image\w+|ms-ol-.*))$/;
-const NON_LABEL_TYPES = [
-  'pref',
-  'voice',
-  'internet',
-  'text',
-  'postal',
-  'parcel',
-  'quoted-printable',
-  '8bit',
-];
 
 const PROPERTY_LABELS = new Map([
   ['adr', 'Address'],
@@ -42,21 +28,11 @@ const PROPERTY_LABELS = new Map([
   ['x-abrelatednames', 'Related person'],
 ]);
 
-const removeExtensionPrefix = name => name.replace(/^x-(ms-)?/, '');
-
 const getPropertyLabel = name =>
   PROPERTY_LABELS.get(name) ??
-  capitalizeText(removeExtensionPrefix(name).replace(/-/g, ' '));
+  capitalizeText(name.replace(/^x-(ms-)?/, '').replace(/-/g, ' '));
 
-const getTypeLabel = types =>
-  capitalizeText(
-    types
-      .filter(type => !NON_LABEL_TYPES.includes(type))
-      .map(type => (type === 'cell' ? 'mobile' : removeExtensionPrefix(type)))
-      .join(' '),
-  );
-
-/** Each reader takes `(entry, property)`, where the property also has its `label`. */
+/** Each reader takes `(entry, property, label)`. */
 const PROPERTY_READERS = new Map([
   ['fn', (entry, { text }) => addText(entry, 'name', 'Other name', text)],
   [
@@ -68,19 +44,19 @@ const PROPERTY_READERS = new Map([
   ],
   [
     'tel',
-    (entry, { label, text }) => {
+    (entry, { text }, label) => {
       const value = text.replace(/^tel:/i, '').replace(/;ext=/i, ' ext. ');
       entry.phones.push({ label, value });
     },
   ],
   [
     'email',
-    (entry, { label, text }) =>
+    (entry, { text }, label) =>
       entry.emails.push({ label, value: text.replace(/^mailto:/i, '') }),
   ],
   [
     'adr',
-    (entry, { label, components }) => {
+    (entry, { components }, label) => {
       const [poBox, unit, road, town, region, postalCode, country] = components;
       const street = joinParts([road, unit, poBox], ', ');
       addAddress(entry, { label, street, town, region, postalCode, country });
@@ -120,7 +96,7 @@ const reportUnreadableLine = (entry, line, error) => {
 };
 
 /** Returns the entry for card number `row`, given its unfolded content `lines`. */
-export const readCardEntry = (row, lines) => {
+export const readCardEntry = (row, lines, parseProperty) => {
   const entry = createEntry(row);
   const properties = [];
   for (const line of lines) {
@@ -142,11 +118,10 @@ export const readCardEntry = (row, lines) => {
   );
   let structuredName = '';
   for (const property of properties) {
-    const { name, group, types, text } = property;
+    const { name, group, typeLabel, text } = property;
     const customLabel = labelsByGroup.get(group);
     if (PROPERTY_READERS.has(name)) {
-      const label = customLabel ?? getTypeLabel(types);
-      PROPERTY_READERS.get(name)(entry, { ...property, label });
+      PROPERTY_READERS.get(name)(entry, property, customLabel ?? typeLabel);
     } else if (name === 'n') {
       const [last, first, middle, prefix, suffix] = property.components;
       structuredName = joinParts([prefix, first, middle, last, suffix], ' ');

@@ -1,14 +1,28 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { fromHex } from '@exodus/bytes/hex.js';
 import ICAL from 'ical.js';
+import { capitalizeText } from './entries.js';
 
 // Values are left raw: quoted-printable must be decoded after components are split,
 // and ical.js misreads an escaped backslash before a separator.
 const RAW_VALUE_DESIGN = { ...ICAL.design.vcard3, property: {}, value: {} };
 
+// The name and parameters, up to the first colon outside a quoted parameter value.
+const PREFIX_PATTERN = /^[^:"]*(?:"[^"]*"[^:"]*)*:|^[^:]*:/;
 const COMPONENT_PATTERN = /;((?:[^\\;]+|\\[^]?)*)/g;
 const ESCAPE_PATTERN = /\\([\\,;:"n])/gi;
 const ENCODED_BYTES_PATTERN = /(?:=[\da-f]{2})+/gi;
+
+const NON_LABEL_TYPES = [
+  'pref',
+  'voice',
+  'internet',
+  'text',
+  'postal',
+  'parcel',
+  'quoted-printable',
+  '8bit',
+];
 
 export const isQuotedPrintable = line => /^[^:]*quoted-printable/i.test(line);
 
@@ -33,29 +47,65 @@ const unescapeText = text =>
     character.toLowerCase() === 'n' ? '\n' : character,
   );
 
-/**
- * Parses an unfolded content line into `{name, group, types, components, text}`. Throws a
- * ParserError for invalid syntax, and another error for text that its charset cannot decode.
- */
-export const parseProperty = line => {
-  const [name, parameters, , rawValue] = ICAL.parse.property(
-    nameBareParameters(line),
+const splitComponents = value =>
+  value.includes('\\')
+    ? Array.from(`;${value}`.matchAll(COMPONENT_PATTERN), ([, component]) =>
+        unescapeText(component),
+      )
+    : value.split(';');
+
+const getTypeLabel = types =>
+  capitalizeText(
+    types
+      .map(type => type.toLowerCase())
+      .filter(type => !NON_LABEL_TYPES.includes(type))
+      .map(type => (type === 'cell' ? 'mobile' : type.replace(/^x-/, '')))
+      .join(' '),
+  );
+
+const parsePrefix = prefix => {
+  const [name, { group, charset, type = [] }] = ICAL.parse.property(
+    nameBareParameters(prefix),
     RAW_VALUE_DESIGN,
   );
-  const isEncoded = isQuotedPrintable(line);
-  const components = Array.from(
-    `;${rawValue}`.matchAll(COMPONENT_PATTERN),
-    ([, component]) =>
-      isEncoded
-        ? decodeQuotedPrintable(unescapeText(component), parameters.charset)
-        : unescapeText(component),
-  );
+  const typeLabel = getTypeLabel([type].flat(2));
   return {
     name,
-    group: parameters.group,
-    types: [parameters.type ?? []].flat(2).map(type => type.toLowerCase()),
-    components: components.map(component => component.trim()),
-    text: components.join(';').trim(),
+    group,
+    typeLabel,
+    charset,
+    isEncoded: isQuotedPrintable(prefix),
+  };
+};
+
+/**
+ * Returns a function that parses an unfolded content line into
+ * `{name, group, typeLabel, components, text}`. It throws a ParserError for invalid
+ * syntax, and another error for text that its charset cannot decode.
+ */
+export const createPropertyParser = () => {
+  // The cards of one file repeat a few prefixes, such as `TEL;TYPE=CELL:`.
+  const parsedPrefixes = new Map();
+  return line => {
+    const prefix = line.match(PREFIX_PATTERN)?.[0] ?? line;
+    if (!parsedPrefixes.has(prefix)) {
+      parsedPrefixes.set(prefix, parsePrefix(prefix));
+    }
+    const { name, group, typeLabel, charset, isEncoded } =
+      parsedPrefixes.get(prefix);
+    const rawComponents = splitComponents(line.slice(prefix.length));
+    const components = isEncoded
+      ? rawComponents.map(component =>
+          decodeQuotedPrintable(component, charset),
+        )
+      : rawComponents;
+    return {
+      name,
+      group,
+      typeLabel,
+      components: components.map(component => component.trim()),
+      text: components.join(';').trim(),
+    };
   };
 };
 
