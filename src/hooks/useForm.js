@@ -43,6 +43,8 @@ export const useForm = ({
   });
 
   const restartFrom = values => {
+    // The screen may unmount before the effect below runs again.
+    drafts?.removeDraft(draftKey);
     baseValuesRef.current = values;
     setRestoredDraft(null);
     formik.resetForm({ values });
@@ -56,7 +58,6 @@ export const useForm = ({
       setStatus(undefined);
       try {
         await onSubmit(schema.cast(values), baseValuesRef.current);
-        drafts?.removeDraft(draftKey);
         restartFrom(clearsOnSubmit ? openingValues : values);
       } catch (error) {
         if (!(error instanceof UserError)) {
