@@ -2,6 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 export const DEFAULT_COUNTRY = 'US';
 const MIN_DIGIT_COUNT = 3;
+const PLAIN_US_NUMBER = /^\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})$/;
 
 export const getDigits = text => text.replace(/\D/g, '');
 
@@ -27,6 +28,10 @@ export const isPlausiblePhone = text =>
 
 /** Returns the display form of `text`, or `text` itself when it cannot be parsed. */
 export const formatPhone = text => {
+  // Parsing a screenful of numbers costs as much as searching 10,000 contacts.
+  if (PLAIN_US_NUMBER.test(text)) {
+    return text.replace(PLAIN_US_NUMBER, '($1) $2-$3');
+  }
   const phone = parsePhone(text);
   if (!phone) {
     return normalizeSeparators(text);

@@ -25,6 +25,7 @@ export const useRecordQuery = ({
   params = null,
   collections,
   select,
+  enabled = true,
 }) => {
   const { records } = useAccountData();
   const queryFn = () => select(records);
@@ -33,6 +34,7 @@ export const useRecordQuery = ({
     queryKey: queryKeys.records(collections, name, params),
     queryFn,
     initialData: queryFn,
+    enabled,
   });
 };
 
