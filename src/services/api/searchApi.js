@@ -38,6 +38,7 @@ const useIsIndexing = isNeeded => {
 /**
  * Returns the `list` of contacts that `PagedList` takes, plus `isPartial` while some contacts cannot
  * be searched yet. `order` is name or activity; a null `kind`, `stage` or `source` accepts any.
+ * Unless `isVisible`, a change to the records does not run the search again.
  */
 export const useContactSearch = ({
   query,
@@ -46,6 +47,7 @@ export const useContactSearch = ({
   stage = null,
   source = null,
   archived = false,
+  isVisible = true,
 }) => {
   const filterParams = { kind, stage, source, archived };
   const filter = contact =>
@@ -73,6 +75,7 @@ export const useContactSearch = ({
   const { data: results } = useRecordQuery({
     name: 'contactSearch',
     params: { searchKey, rowCount, isIndexing },
+    enabled: isVisible,
     collections: usesIndex ? SEARCHED_COLLECTIONS : [],
     select: records => {
       if (!usesIndex) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import Banner from '../../../components/Ui/Banner';
 import PagedList from '../../../components/Ui/PagedList';
@@ -7,9 +8,12 @@ import {
 } from '../../../services/api/searchApi';
 import ContactCard from './ContactCard';
 
+// A keystroke replaces every rendered row, so few are rendered off screen.
+const SEARCH_DRAW_DISTANCE = 50;
+
 /** The contacts that match `search`; see `useContactSearch`. Rows re-render unless `onSelect` is stable. */
 const ContactList = ({ search, empty, hasCallButtons = false, onSelect }) => {
-  const list = useContactSearch(search);
+  const list = useContactSearch({ ...search, isVisible: useIsFocused() });
   const getExcerpt = useExcerptFinder(search.query);
   const listRef = useRef(null);
 
@@ -22,6 +26,7 @@ const ContactList = ({ search, empty, hasCallButtons = false, onSelect }) => {
     <PagedList
       ref={listRef}
       list={list}
+      drawDistance={search.query ? SEARCH_DRAW_DISTANCE : undefined}
       header={
         list.isPartial && (
           <Banner

@@ -31,7 +31,7 @@ const ContactTimeline = ({ ref, contactId, header, footer }) => {
       setChosenCollection(null);
       listRef.current.scrollToOffset({
         offset: isPinned ? 0 : historyOffset,
-        animated: true,
+        animated: false,
       });
     },
   }));

@@ -12,7 +12,7 @@ import { useSimilarContacts } from '../../../services/api/searchApi';
 import { colors } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
 import { showToast } from '../../../utils/toast';
-import { contactFormSchema, removeBlankRows } from './contactFormValues';
+import { additionSchema, removeBlankRows } from './contactFormValues';
 
 /** Returns the label of the button that adds `values` to `contact`, or null when nothing is new. */
 const getAddLabel = (contact, values) => {
@@ -34,12 +34,7 @@ const SimilarContacts = ({ form }) => {
 
   const handleAdd = async contact => {
     try {
-      const values = parseInput(contactFormSchema, {
-        ...form.values,
-        name: contact.name,
-        phone: form.values.phone || contact.phone,
-        email: form.values.email || contact.email,
-      });
+      const values = parseInput(additionSchema, form.values);
       await addToContact({ contact, values: removeBlankRows(values) });
       form.discardDraft();
       showToast(`Added to ${contact.name}`);

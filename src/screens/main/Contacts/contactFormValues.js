@@ -3,12 +3,18 @@ import {
   contactSchema,
   noteBodyField,
 } from '../../../../functions/domain/contacts/schema';
+import { phoneField } from '../../../../functions/domain/fields';
 import { MAX_LENGTH } from '../../../../functions/domain/limits';
 
 const CAPTURE_FIELDS = ['name', 'phone', 'need', 'note', 'kind'];
 
 /** `note` holds a pasted message that is too long for `need`. */
 export const contactFormSchema = contactSchema.shape({ note: noteBodyField });
+
+/** For values added to a known contact, who already has a name and a phone or email. */
+export const additionSchema = contactFormSchema
+  .omit(['name'])
+  .shape({ phone: phoneField });
 
 /** `contact` may be partial. */
 export const buildFormValues = contact => {

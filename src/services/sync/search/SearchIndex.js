@@ -130,13 +130,14 @@ class SearchIndex extends Emitter {
 
   #runBatch() {
     this.#isBatchScheduled = false;
+    const hadBacklog = !this.isComplete;
     this.#replaceChangedEntries();
     this.#indexLatestEntries(BATCH_SIZE);
-    if (this.isComplete) {
+    if (!this.isComplete) {
+      this.#scheduleBatch();
+    } else if (hadBacklog) {
       // Sorts now, so that the first keystroke does not have to.
       this.#listEntries('name');
-    } else {
-      this.#scheduleBatch();
     }
     this.emit();
   }
