@@ -13,8 +13,8 @@ import {
   createSentInvoice,
   fetchText,
   getPageUrl,
-  postForm,
 } from '../support/billing.js';
+import { postForm } from '../support/siteClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const PAY_BUTTON_LABEL = 'Pay $266.00 online';
@@ -162,7 +162,7 @@ describe('checkout', () => {
     test('the customer is told that nothing was charged', async () => {
       const response = await postForm(invoiceUrl);
       expect(response.status).toBe(503);
-      expect(await response.text()).toContain('You weren’t charged');
+      expect(response.body).toContain('You weren’t charged');
     });
 
     test('the Pro is told to connect later', () =>

@@ -89,11 +89,4 @@ export const buildPaymentEvent = (invoice, fields) => ({
   },
 });
 
-export const postForm = (url, fields = {}) =>
-  fetch(url, {
-    method: 'POST',
-    body: new URLSearchParams(fields),
-    redirect: 'manual',
-  });
-
 export const fetchText = async url => (await fetch(url)).text();

@@ -5,6 +5,7 @@ import {
   DOCUMENT_KINDS,
   STATUS_BADGES,
   formatDocumentName,
+  listTotalRows,
 } from '../../../../functions/domain/billing/documents';
 import { formatDate } from '../../../../functions/domain/dates';
 import { buildLinkUrl } from '../../../../functions/domain/links';
@@ -29,7 +30,10 @@ import { openEditor } from './documentRoutes';
 import LineRow from './LineRow';
 import TotalsPanel from './TotalsPanel';
 
-/** The detail screen of a quote or an invoice. `banner` goes first and `children` follow the totals. */
+/**
+ * The detail screen of a quote or an invoice. `banner` goes first, `children` follow
+ * the totals, and `lastAction` ends the page.
+ */
 const DocumentDetail = ({
   kind,
   record,
@@ -44,6 +48,7 @@ const DocumentDetail = ({
   const { links, siteUrl } = useServices();
   const { data: job } = useJob(record.jobId);
   const { dateField, dateLabel } = DOCUMENT_KINDS[kind];
+  const lastTotalRow = listTotalRows(record).pop();
 
   const openCustomerPage = () =>
     links
@@ -53,12 +58,13 @@ const DocumentDetail = ({
   return (
     <Screen
       title={formatDocumentName(kind, record)}
+      subtitle={`${lastTotalRow.label} ${lastTotalRow.value}`}
       headerAction={
         isEditable && (
           <IconButton
             label="Edit"
             icon={Pencil}
-            variant="tinted"
+            variant="outline"
             onPress={() => openEditor(navigation, kind, record.id)}
           />
         )
@@ -66,7 +72,6 @@ const DocumentDetail = ({
       footer={footer}
     >
       {banner}
-      {status !== 'draft' && <DeliveryStatus recordId={record.id} />}
       <Panel
         title={record.title || 'Details'}
         accessory={
@@ -81,6 +86,7 @@ const DocumentDetail = ({
           <DetailRow label={dateLabel} value={formatDate(record[dateField])} />
         ) : null}
       </Panel>
+      {status !== 'draft' && <DeliveryStatus recordId={record.id} />}
       <Panel title="Lines">
         {record.lines.map((line, index) => (
           <LineRow key={index} line={line} taxRatePct={record.taxRatePct} />

@@ -2,11 +2,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { lineFormSchema } from '../../../../functions/domain/billing/schemas';
 import { formatAmount } from '../../../../functions/domain/money';
 import FormSheet from '../../../components/Form/FormSheet';
-import SwitchField from '../../../components/Form/SwitchField';
 import TextField from '../../../components/Form/TextField';
 import Button from '../../../components/Ui/Button';
-import ButtonRow from '../../../components/Ui/ButtonRow';
 import { useForm } from '../../../hooks/useForm';
+import PriceFields from './PriceFields';
 
 const NEW_LINE_VALUES = {
   name: '',
@@ -36,14 +35,7 @@ const LineSheet = ({ line, onSave, onRemove, onClose }) => {
       title={line ? 'Edit line' : 'Custom line'}
       onClose={onClose}
     >
-      <TextField
-        form={form}
-        name="name"
-        label="Name"
-        isRequired
-        autoFocus={!line}
-      />
-      <ButtonRow>
+      <PriceFields form={form} isNew={!line}>
         <TextField
           form={form}
           name="qty"
@@ -51,16 +43,7 @@ const LineSheet = ({ line, onSave, onRemove, onClose }) => {
           kind="decimal"
           isRequired
         />
-        <TextField
-          form={form}
-          name="unitPriceCents"
-          label="Unit price"
-          kind="decimal"
-          placeholder="$0.00"
-          isRequired
-        />
-      </ButtonRow>
-      <SwitchField form={form} name="taxable" label="Taxable" />
+      </PriceFields>
       {line ? (
         <Button
           label="Remove line"

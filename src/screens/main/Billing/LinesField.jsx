@@ -17,14 +17,20 @@ const LinesField = ({ form, taxRatePct }) => {
   const { value: lines, error, setValue } = getFieldState(form, 'lines');
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
   const [editedIndex, setEditedIndex] = useState(null);
+  const [linesBeforeRemoval, setLinesBeforeRemoval] = useState(null);
 
   const openLibrary = () => {
     Keyboard.dismiss();
     setIsLibraryOpen(true);
   };
-  const finishEditing = changedLines => {
+  const changeLines = changedLines => {
     setValue(changedLines);
     setEditedIndex(null);
+    setLinesBeforeRemoval(null);
+  };
+  const removeEditedLine = () => {
+    changeLines(lines.filter((line, index) => index !== editedIndex));
+    setLinesBeforeRemoval(lines);
   };
 
   return (
@@ -40,6 +46,16 @@ const LinesField = ({ form, taxRatePct }) => {
         ))}
         <View style={styles.actions}>
           {error ? <Banner tone="red" text={error} /> : null}
+          {linesBeforeRemoval && (
+            <Banner
+              tone="neutral"
+              text="Line removed"
+              action={{
+                label: 'Undo',
+                onPress: () => changeLines(linesBeforeRemoval),
+              }}
+            />
+          )}
           <ButtonRow minWidth={150}>
             <Button
               label="From library"
@@ -59,17 +75,15 @@ const LinesField = ({ form, taxRatePct }) => {
       {isLibraryOpen && (
         <LibrarySheet
           lines={lines}
-          onChange={setValue}
+          onChange={changeLines}
           onClose={() => setIsLibraryOpen(false)}
         />
       )}
       {editedIndex !== null && (
         <LineSheet
           line={lines[editedIndex]}
-          onSave={line => finishEditing(setLine(lines, editedIndex, line))}
-          onRemove={() =>
-            finishEditing(lines.filter((line, index) => index !== editedIndex))
-          }
+          onSave={line => changeLines(setLine(lines, editedIndex, line))}
+          onRemove={removeEditedLine}
           onClose={() => setEditedIndex(null)}
         />
       )}

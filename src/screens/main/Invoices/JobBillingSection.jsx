@@ -19,7 +19,8 @@ const JobBillingSection = ({ job }) => {
     needsInvoice &&
     job.status === 'completed' &&
     job.sendInvoice &&
-    Boolean(job.pending);
+    Boolean(job.pending) &&
+    invoices.every(({ createdAt }) => createdAt < job.completedAt);
   const createLink = {
     label: 'Create invoice',
     onPress: () => navigation.navigate('InvoiceEditor', { jobId: job.id }),

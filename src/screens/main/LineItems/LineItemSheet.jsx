@@ -2,29 +2,30 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { lineItemFormSchema } from '../../../../functions/domain/billing/schemas';
 import { formatAmount } from '../../../../functions/domain/money';
 import FormSheet from '../../../components/Form/FormSheet';
-import SwitchField from '../../../components/Form/SwitchField';
 import TextField from '../../../components/Form/TextField';
-import ConfirmButton from '../../../components/Modal/ConfirmButton';
-import ButtonRow from '../../../components/Ui/ButtonRow';
+import Button from '../../../components/Ui/Button';
 import { useForm } from '../../../hooks/useForm';
 import {
   useDeleteLineItem,
   useSaveLineItem,
 } from '../../../services/api/lineItemsApi';
+import { showErrorToast, showToast } from '../../../utils/toast';
+import PriceFields from '../Billing/PriceFields';
 
 /** Edits the library `item`, or creates one called `newName` when there is none. */
 const LineItemSheet = ({ item, newName = '', onSave, onClose }) => {
   const saveItem = useSaveLineItem();
   const deleteItem = useDeleteLineItem();
+  const initialValues = {
+    name: item?.name ?? newName,
+    description: item?.description ?? '',
+    unitPriceCents: item ? formatAmount(item.unitPriceCents) : '',
+    unit: item?.unit ?? '',
+    taxable: item?.taxable ?? true,
+  };
   const form = useForm({
     draftKey: `lineItem:${item?.id ?? 'new'}`,
-    initialValues: {
-      name: item?.name ?? newName,
-      description: item?.description ?? '',
-      unitPriceCents: item ? formatAmount(item.unitPriceCents) : '',
-      unit: item?.unit ?? '',
-      taxable: item?.taxable ?? true,
-    },
+    initialValues,
     schema: lineItemFormSchema,
     onSubmit: async (values, baseValues) => {
       await saveItem.mutateAsync({
@@ -36,28 +37,23 @@ const LineItemSheet = ({ item, newName = '', onSave, onClose }) => {
     },
   });
 
+  const deleteWithUndo = async () => {
+    onClose();
+    await deleteItem.mutateAsync(item);
+    const values = lineItemFormSchema.cast(initialValues);
+    showToast('Line item deleted', {
+      label: 'Undo',
+      onPress: () => saveItem.mutateAsync({ values }).catch(showErrorToast),
+    });
+  };
+
   return (
     <FormSheet
       form={form}
       title={item ? 'Edit line item' : 'New line item'}
       onClose={onClose}
     >
-      <TextField
-        form={form}
-        name="name"
-        label="Name"
-        isRequired
-        autoFocus={!item}
-      />
-      <ButtonRow>
-        <TextField
-          form={form}
-          name="unitPriceCents"
-          label="Unit price"
-          kind="decimal"
-          placeholder="$0.00"
-          isRequired
-        />
+      <PriceFields form={form} isNew={!item}>
         <TextField
           form={form}
           name="unit"
@@ -65,8 +61,7 @@ const LineItemSheet = ({ item, newName = '', onSave, onClose }) => {
           placeholder="hour, foot"
           autoCapitalize="none"
         />
-      </ButtonRow>
-      <SwitchField form={form} name="taxable" label="Taxable" />
+      </PriceFields>
       <TextField
         form={form}
         name="description"
@@ -75,15 +70,11 @@ const LineItemSheet = ({ item, newName = '', onSave, onClose }) => {
         hint="Only you see this."
       />
       {item ? (
-        <ConfirmButton
-          isDestructive
+        <Button
           label="Delete line item"
           variant="dangerTinted"
           icon={Trash2}
-          title="Delete this line item?"
-          message="Quotes and invoices that use it keep their lines."
-          confirmLabel="Delete"
-          onConfirm={() => deleteItem.mutateAsync(item).then(onClose)}
+          onPress={() => deleteWithUndo().catch(showErrorToast)}
         />
       ) : null}
     </FormSheet>

@@ -1,0 +1,42 @@
+import { getDetailValue, submitSheet } from '../support/billingBrowser.js';
+import {
+  expect,
+  expectNoAxeViolations,
+  getButton,
+  getField,
+  getText,
+  signIn,
+  test,
+} from '../support/browser.js';
+
+test.beforeEach(async ({ page, account }) => {
+  await signIn(page, account);
+  await getButton(page, 'New quote').click();
+  await getButton(page, 'Custom line').click();
+});
+
+test('a bad amount is explained and the line keeps its content', async ({
+  page,
+}) => {
+  await submitSheet(page, { Name: 'Repipe', 'Unit price': '12,5' });
+  await expect(getText(page, 'Enter an amount like 1,250.50')).toBeVisible();
+  await expect(getField(page, 'Name')).toHaveValue('Repipe');
+  await expectNoAxeViolations(page);
+});
+
+test('an unsaved quote survives a restart', async ({ page }) => {
+  await submitSheet(page, { Name: 'Repipe', 'Unit price': '1250.5' });
+  await expect(getDetailValue(page, /^Total$/)).toHaveText('$1,250.50');
+  await page.reload();
+  await getButton(page, 'New quote').click();
+  await expect(getDetailValue(page, /^Total$/)).toHaveText('$1,250.50');
+});
+
+test('Undo restores a removed line', async ({ page }) => {
+  await submitSheet(page, { Name: 'Repipe', 'Unit price': '80' });
+  await getButton(page, /^Repipe/).click();
+  await getButton(page, 'Remove line').click();
+  await expect(getDetailValue(page, /^Total$/)).toHaveText('$0.00');
+  await getButton(page, 'Undo').click();
+  await expect(getDetailValue(page, /^Total$/)).toHaveText('$80.00');
+});

@@ -1,0 +1,35 @@
+import { openFromMore, submitSheet } from '../support/billingBrowser.js';
+import {
+  expect,
+  expectNoAxeViolations,
+  getButton,
+  getText,
+  signIn,
+  test,
+} from '../support/browser.js';
+
+test.beforeEach(async ({ page, account }) => {
+  await account.createRecord('lineItems', {
+    name: 'Labor',
+    unitPriceCents: 9000,
+  });
+  await signIn(page, account);
+  await openFromMore(page, 'Line items');
+});
+
+test('a library item is edited, then deleted', async ({ page, account }) => {
+  await getButton(page, /^Labor/).click();
+  await submitSheet(page, { 'Unit price': '95', Unit: 'hour' });
+  await getButton(page, 'Labor $95.00 / hour').click();
+  await getButton(page, 'Delete line item').click();
+  await expect(getText(page, 'No line items yet')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await expect.poll(() => account.queryRecords('lineItems')).toEqual([]);
+});
+
+test('Undo restores a deleted library item', async ({ page }) => {
+  for (const name of [/^Labor/, 'Delete line item', 'Undo']) {
+    await getButton(page, name).click();
+  }
+  await expect(getButton(page, 'Labor $90.00')).toBeVisible();
+});

@@ -1,0 +1,78 @@
+import { HtmlValidate } from 'html-validate';
+import { runCommand } from '../../functions/features/commands/runCommand.js';
+import { fetchText } from './billing.js';
+import {
+  expect,
+  expectNoAxeViolations,
+  getButton,
+  getField,
+  getText,
+  openTab,
+} from './browser.js';
+import { fetchMessagesTo } from './stackContext.js';
+
+export const openFromMore = async (page, name) => {
+  await openTab(page, 'More');
+  await getButton(page, name).click();
+};
+
+/** Returns the value beside `label` in a panel of detail rows. */
+export const getDetailValue = (page, label) =>
+  getText(page, label).locator('xpath=following-sibling::*');
+
+/** Opens the dialog or sheet behind `buttonName`, checks it with axe and confirms it. */
+export const confirmAction = async (page, buttonName, confirmName) => {
+  await getButton(page, buttonName).click();
+  const confirmButton = getButton(page.getByRole('dialog'), confirmName);
+  await confirmButton.click({ trial: true });
+  await expectNoAxeViolations(page);
+  await confirmButton.click();
+};
+
+export const submitSheet = async (page, textByLabel, buttonName = 'Save') => {
+  const sheet = page.getByRole('dialog');
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await getField(sheet, label).fill(text);
+  }
+  await getButton(sheet, buttonName).click();
+};
+
+/** Waits for a caught email to `recipient` whose subject starts with `prefix`, and returns its link. */
+export const waitForEmailedLink = async (recipient, prefix) => {
+  const findEmail = async () =>
+    (await fetchMessagesTo(recipient)).find(({ subject }) =>
+      subject.startsWith(prefix),
+    );
+  await expect.poll(findEmail).toBeDefined();
+  return (await findEmail()).text.match(/http\S+/)[0];
+};
+
+/** Runs html-validate and axe on `url`. axe needs a `page` that allows scripts. */
+export const expectValidPage = async (page, url) => {
+  const validator = new HtmlValidate({
+    extends: ['html-validate:recommended'],
+  });
+  const { results } = await validator.validateString(await fetchText(url));
+  expect(results.flatMap(({ messages }) => messages)).toEqual([]);
+  await page.goto(url);
+  await expectNoAxeViolations(page);
+};
+
+/** Answers the commands of `page` with the real server code, set up with no SMS or payment gateway. */
+export const runCommandsWithoutGateways = (page, { accountId, context }) => {
+  const noGateways = { sms: null, payments: null };
+  const contextWithoutGateways = {
+    ...context,
+    settings: { ...context.settings, ...noGateways },
+    gateways: { ...context.gateways, ...noGateways },
+  };
+  return page.context().route('**/command', async route => {
+    const { data } = route.request().postDataJSON();
+    const result = await runCommand(
+      contextWithoutGateways,
+      { accountId },
+      data,
+    );
+    await route.fulfill({ json: { result } });
+  });
+};
