@@ -79,6 +79,7 @@ test('three taps take a job with a photo from in progress to live', async ({
   await openTab(page, 'Leads and Customers');
   await page.getByRole('button', { name: /^Avery Sample/ }).click();
   await getJobRow(page).first().click();
+  await getButton(page, 'Library: after photo').scrollIntoViewIfNeeded();
 
   await getButton(page, 'Mark complete').click();
   await getButton(page, 'Complete').click();

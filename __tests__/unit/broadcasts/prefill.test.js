@@ -32,7 +32,7 @@ test('the prefill takes its text and photos from the job', () => {
   const photos = [...buildPhotos('after', 1), ...buildPhotos('before', 1)];
   expect(buildPrefill({ service: 'Sinks', town: 'Golden', photos })).toEqual({
     title: 'New sink',
-    body: 'New sink. Another job finished in Golden by Demo Plumbing.',
+    body: 'Another job finished in Golden by Demo Plumbing.',
     service: 'Sinks',
     areaLabel: 'Golden',
     photoIds: ['before0', 'after0'],

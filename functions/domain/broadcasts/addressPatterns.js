@@ -29,6 +29,9 @@ const ORDINALS = parseSpellingGroups(
 );
 const SPELLING_GROUPS = [STREET_TYPES, DIRECTIONS, NAME_WORDS, ORDINALS].flat();
 
+// A word can match in several ways, so backtracking is exponential in the word count.
+const MAX_STREET_WORD_COUNT = 7;
+
 const UNIT = /(?:\b(?:apartment|apt|unit|suite|lot)\b\.?\s*#?|#)\s*\w+/gi;
 // Captures 12 and the street in "12 Oak St", "12B Oak St", "12-14 Oak St" and "12 1/2 Oak St".
 const NUMBERED_STREET = /\b(\d+)(?:-?[a-z]|-\d+| 1\/2)?\s+(.+)/i;
@@ -81,7 +84,10 @@ const splitAddress = address =>
 /** `houseNumber` and `streetType` are undefined when `part` has none. */
 const parseStreet = part => {
   const [, houseNumber, street = part] = part.match(NUMBERED_STREET) ?? [];
-  const words = removeLeadingDirection(splitWords(street));
+  const words = removeLeadingDirection(splitWords(street)).slice(
+    0,
+    MAX_STREET_WORD_COUNT,
+  );
   const typeIndex = findStreetTypeIndex(words);
   return {
     houseNumber,

@@ -40,13 +40,19 @@ const listLeadingWords = name =>
     .map(part => splitNameWords(part).find(isSignificantWord))
     .filter(Boolean);
 
-/** Matches two of the name's `words` in either order, with any of its others between them. */
-const listPairPatterns = (leadingWord, otherWord, words) => {
-  const [leading, other] = [leadingWord, otherWord].map(buildWordPattern);
-  const middle = `(?:${buildAlternation([...new Set(words)])} ){0,3}`;
+/** Matches `leadingWord` beside any other of the name's `words`, in either order. */
+const listPairPatterns = (leadingWord, words) => {
+  const otherWords = words.filter(
+    word => isSignificantWord(word) && word !== leadingWord,
+  );
+  if (otherWords.length === 0) {
+    return [];
+  }
+  const leading = buildWordPattern(leadingWord);
+  const other = buildAlternation(otherWords);
   const initial = leadingWord[0].replace(/[ai]/, markInitial);
   return [
-    buildPhrasePattern(leading, middle + MIDDLE_INITIAL + other + NAME_ENDING),
+    buildPhrasePattern(leading, MIDDLE_INITIAL + other + NAME_ENDING),
     buildPhrasePattern(other, leading + NAME_ENDING),
     buildPhrasePattern(`${initial} ${other}${NAME_ENDING}`),
   ];
@@ -65,10 +71,8 @@ export const listNamePatterns = name => {
     UNSPACED_SCRIPT.test(joinedName)
       ? wholeName
       : buildPhrasePattern(wholeName + NAME_ENDING),
-    ...listLeadingWords(bareName).flatMap(leadingWord =>
-      words
-        .filter(word => isSignificantWord(word) && word !== leadingWord)
-        .flatMap(word => listPairPatterns(leadingWord, word, words)),
+    ...listLeadingWords(bareName).flatMap(word =>
+      listPairPatterns(word, words),
     ),
   ];
 };

@@ -27,7 +27,7 @@ export const buildBroadcastPrefill = ({ account, job, contact, photos }) => {
   );
   return {
     title,
-    body: choosePublicText(`${endSentence(title)} ${credit}`),
+    body: choosePublicText(credit),
     service: choosePublicText(service),
     areaLabel,
     photoIds: chooseDefaultPhotos(photos).map(photo => photo.id),
