@@ -1,4 +1,3 @@
-import { getAccountTimezone } from '../../domain/accountTimezone.js';
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { getDefaultChannel } from '../../domain/messages.js';
 import {
@@ -52,7 +51,7 @@ export const queueBookingMessage = async (transaction, job, outcome) => {
   const { account } = transaction;
   const { subject, text } = TEXT_BUILDERS[outcome](
     account.businessName,
-    formatSlotStart(job.start, getAccountTimezone(account)),
+    formatSlotStart(job.start, account.timezone),
   );
   const action =
     outcome === 'confirmed' ? null : await buildRebookAction(transaction);

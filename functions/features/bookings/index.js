@@ -1,5 +1,4 @@
 import * as yup from 'yup';
-import { getAccountTimezone } from '../../domain/accountTimezone.js';
 import { getStageFields } from '../../domain/contacts/stages.js';
 import { getLocalDate, getWeekday } from '../../domain/dates.js';
 import { UserError } from '../../domain/errors.js';
@@ -12,7 +11,7 @@ import { queryOverlappingJobs } from './queryJobs.js';
 const schema = yup.object({ jobId: idField });
 
 const getAccountDate = (transaction, instant) =>
-  getLocalDate(instant, getAccountTimezone(transaction.account));
+  getLocalDate(instant, transaction.account.timezone);
 
 const getBookingJob = async (transaction, jobId) => {
   const job = await transaction.getRecord('jobs', jobId);

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { formatDate } from '../../../../functions/domain/dates';
 import IconButton from '../../../components/Ui/IconButton';
 import PagedList from '../../../components/Ui/PagedList';
@@ -34,6 +34,11 @@ const CalendarScreen = ({ navigation, route }) => {
   const isLoading = useSyncStatus(
     status => !status.isFilled && !status.isOffline,
   );
+
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [date, view]);
 
   const isDayView = view === 'day';
   const days = isDayView ? week.filter(day => day.date === date) : week;
@@ -92,7 +97,7 @@ const CalendarScreen = ({ navigation, route }) => {
       }
     >
       <PagedList
-        key={`${view}/${days[0].date}`}
+        ref={listRef}
         list={{ rows: rows.some(row => row.job) ? rows : [], isLoading }}
         getItemType={row => row.type}
         renderRow={row => <AgendaRow row={row} onAddJob={addJob} />}
