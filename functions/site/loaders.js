@@ -1,6 +1,7 @@
 // Middleware that resolves a URL to an account. Both loaders set these `response.locals`:
 // `reader` (an AccountReader), `account` (its record) and
 // `business` (see views/businessView.js), from which the layout takes its branding.
+import pTimeout from 'p-timeout';
 import { AccountReader } from '../db/AccountReader.js';
 import { isAllowedSlug } from '../domain/slugs.js';
 import { findLink } from '../features/links/links.js';
@@ -8,6 +9,9 @@ import { getMediaId } from '../gateways/mediaBytes.js';
 import { PageError } from './errors.js';
 import { setPrivateHeaders } from './security.js';
 import { buildBusinessView } from './views/businessView.js';
+
+// The Firestore client retries an unreachable server for as long as the function may run.
+export const LOAD_TIMEOUT_MS = 20000;
 
 /** The page can name an image that the phone has not uploaded yet; its key is returned as null. */
 const readBusinessPage = async reader => {
@@ -77,9 +81,9 @@ export const readPublicBusiness = async (context, slug) => {
  * An old or capitalized slug is redirected; an unpublished or inactive business is 404.
  */
 export const loadBusiness = context => async (request, response, next) => {
-  const locals = await readPublicBusiness(
-    context,
-    request.params.slug.toLowerCase(),
+  const locals = await pTimeout(
+    readPublicBusiness(context, request.params.slug.toLowerCase()),
+    { milliseconds: LOAD_TIMEOUT_MS },
   );
   if (request.params.slug !== locals.business.slug) {
     const childUrl = request.originalUrl.slice(request.baseUrl.length);

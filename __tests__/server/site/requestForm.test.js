@@ -4,7 +4,10 @@ import { startHttpServer } from '../../../dev/httpServer.js';
 import { HOUR_MS } from '../../../functions/domain/dates.js';
 import { attachDueSubmissions } from '../../../functions/features/webRequests/attachSubmission.js';
 import { createSiteApp } from '../../../functions/site/app.js';
-import { HOURLY_LIMIT_PER_BUSINESS } from '../../../functions/site/visitorForm.js';
+import {
+  HOURLY_LIMIT_PER_ADDRESS,
+  HOURLY_LIMIT_PER_BUSINESS,
+} from '../../../functions/site/visitorForm.js';
 import { fetchPage, listTexts, postForm } from '../../support/siteClient.js';
 import { createPosts, publishPage } from '../../support/siteContent.js';
 import { setUpTestServer } from '../../support/testServer.js';
@@ -26,6 +29,12 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 const listSubmissions = () => account.queryRecords('webSubmissions');
+
+const createOtherFormUrl = async () => {
+  const otherAccount = await server.createAccount();
+  await publishPage(otherAccount);
+  return `${server.siteUrl}/${otherAccount.slug}/request`;
+};
 
 const postFromAddress = (address, fields = VISITOR, url = formUrl) =>
   postForm(url, fields, { 'X-Forwarded-For': address });
@@ -144,14 +153,24 @@ describe('after an address has used its hourly limit', () => {
   });
 
   test('it still reaches another business', async () => {
-    const otherAccount = await server.createAccount();
-    await publishPage(otherAccount);
-    const otherUrl = `${server.siteUrl}/${otherAccount.slug}/request`;
+    const otherUrl = await createOtherFormUrl();
 
     expect((await postFromAddress(ADDRESS, VISITOR, otherUrl)).status).toBe(
       303,
     );
   });
+});
+
+test('an address at its site-wide limit reaches no further business', async () => {
+  await postForm(await createOtherFormUrl(), VISITOR);
+  const { docs } = await server.context.firestore
+    .collection('rateLimits')
+    .get();
+  await Promise.all(
+    docs.map(({ ref }) => ref.update({ count: HOURLY_LIMIT_PER_ADDRESS })),
+  );
+
+  expect((await postForm(formUrl, VISITOR)).status).toBe(429);
 });
 
 test('40 visitors at once make 40 leads', async () => {

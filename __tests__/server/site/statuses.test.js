@@ -1,3 +1,4 @@
+import { LOAD_TIMEOUT_MS } from '../../../functions/site/loaders.js';
 import { fetchPage, listTexts, postForm } from '../../support/siteClient.js';
 import { publishPage } from '../../support/siteContent.js';
 import { setUpTestServer } from '../../support/testServer.js';
@@ -13,6 +14,8 @@ beforeEach(async () => {
   businessUrl = `${server.siteUrl}/${account.slug}`;
   await publishPage(account);
 });
+
+afterEach(() => jest.useRealTimers());
 
 const getRedirect = ({ status, headers }) => [status, headers.get('Location')];
 
@@ -120,6 +123,16 @@ test('a database outage answers 503 without its cause', async () => {
 
   expect([status, headers.get('Retry-After')]).toEqual([503, '60']);
   expect(body).not.toContain('UNAVAILABLE');
+});
+
+test('a database that does not answer gives 503 after the timeout', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  jest.spyOn(server.context.firestore, 'getAll').mockImplementation(() => {
+    setImmediate(() => jest.advanceTimersByTime(LOAD_TIMEOUT_MS));
+    return new Promise(() => {});
+  });
+
+  expect((await fetchPage(businessUrl)).status).toBe(503);
 });
 
 test('a page is compressed, revalidated on each load and allows no script', async () => {
