@@ -128,6 +128,17 @@ test.describe('the list', () => {
     await expectNoAxeViolations(page);
   });
 
+  test('catches up with a note deleted while it was covered', async ({
+    page,
+  }) => {
+    await getField(page, 'Search').fill('4471');
+    await getContactRow(page, 'Otto Vale').click();
+    await getText(page, 'Prefers texts').click();
+    await getButton(page, 'Delete note').click();
+    await getButton(page, 'Back').click();
+    await expect(getText(page, 'Nobody found')).toBeVisible();
+  });
+
   test('filters by kind and stage', async ({ page }) => {
     await getChoice(page, 'Lead').click();
     await expect(getContactRow(page, 'Avery Vale')).toBeHidden();
