@@ -5,6 +5,7 @@ import { resolveProjectPath } from '../paths.js';
 
 // The first run of the Firebase CLI downloads the Firestore emulator.
 const STARTUP_TIMEOUT_MS = 5 * 60 * 1000;
+const SHUTDOWN_TIMEOUT_MS = 20 * 1000;
 
 /**
  * Starts a server process and returns `{ready, stop}`. `ready` resolves when a line of
@@ -57,7 +58,12 @@ export const startChildProcess = ({
     ready,
     async stop() {
       child.kill('SIGINT');
+      const timer = setTimeout(
+        () => process.kill(-child.pid, 'SIGKILL'),
+        SHUTDOWN_TIMEOUT_MS,
+      );
       await exited;
+      clearTimeout(timer);
     },
   };
 };
