@@ -4,6 +4,7 @@ import { getChromiumOptions } from './dev/chromium.js';
 
 export default defineConfig({
   testDir: '__tests__/browser',
+  globalTeardown: './__tests__/support/browserTeardown.js',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

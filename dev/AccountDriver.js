@@ -14,6 +14,12 @@ class AccountDriver extends AccountReader {
     Object.assign(this, { context, slug, email, password, timezone });
   }
 
+  /** Filters in memory, so that a test's query needs no entry in firestore.indexes.json. */
+  async listRecordsBy(collection, field, value) {
+    const records = await this.queryRecords(collection);
+    return records.filter(record => record[field] === value);
+  }
+
   runTransaction(callback) {
     return runAccountTransaction(this.context, this.accountId, callback, {
       allowInactive: true,

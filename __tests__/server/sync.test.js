@@ -119,7 +119,7 @@ test('lists page from Firestore before the first fill', async () => {
   const { data } = await openDevice();
   data.engine.stop();
   data.engine.setOnline(true);
-  const list = { collection: 'contacts', order: 'name', filter: () => true };
+  const list = { collection: 'contacts', filter: () => true };
   const firstPage = await fetchPage(data, list, null);
   const secondPage = await fetchPage(data, list, firstPage.nextCursor);
   expect([firstPage.rows.length, secondPage.rows.length]).toEqual([50, 11]);

@@ -7,6 +7,7 @@ import { startSmsGateway } from '../../dev/standIns/servers/smsGateway.js';
 import { startSmtpServer } from '../../dev/standIns/servers/smtpServer.js';
 import { createContext } from '../../functions/context.js';
 import { createSiteApp } from '../../functions/site/app.js';
+import { assertIndexesDeclared } from './indexUsage.js';
 
 Object.assign(process.env, DEV_ENVIRONMENT);
 
@@ -61,6 +62,7 @@ export const setUpTestServer = () => {
       [...httpServers, server.smtpServer].map(({ stop }) => stop()),
     );
     await server.context.firestore.terminate();
+    await assertIndexesDeclared(server.context.settings.projectId);
   });
 
   return server;

@@ -103,7 +103,7 @@ test('a copy of many chunks reloads whole after an edit', async () => {
 
 test('paging returns each record once, 50 at a time, when names repeat', async () => {
   await addContacts(120);
-  const list = { collection: 'contacts', order: 'name', filter: () => true };
+  const list = { collection: 'contacts', filter: () => true };
   const pages = [readLocalPage(phone.data, list, null)];
   while (pages.at(-1).nextCursor) {
     pages.push(readLocalPage(phone.data, list, pages.at(-1).nextCursor));

@@ -14,7 +14,6 @@ export const useLineItemPages = query => {
     name: 'lineItems',
     params: words,
     collection: 'lineItems',
-    order: 'name',
     filter: ({ name, description }) => {
       const text = foldText(`${name} ${description}`);
       return words.every(word => text.includes(word));

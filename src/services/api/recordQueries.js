@@ -60,19 +60,18 @@ export const useRecordsBy = (collection, field, value) =>
   });
 
 /**
- * Pages through a collection by 50, in `order` (newest or name). `params` must hold every
+ * Pages through a collection by 50, in its `LIST_ORDERS` order. `params` must hold every
  * value that `filter(record)` reads. Returns the `list` that `PagedList` takes.
  */
 export const useRecordPages = ({
   name,
   params = null,
   collection,
-  order = 'newest',
   filter = acceptAll,
 }) => {
   const accountData = useAccountData();
   const isLocal = useSyncStatus(() => shouldPageLocally(accountData));
-  const list = { collection, order, filter };
+  const list = { collection, filter };
   const { data, error, isPending, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
       ...LOCAL_QUERY_OPTIONS,

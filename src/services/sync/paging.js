@@ -4,26 +4,37 @@ import { SortedIndex } from './SortedIndex';
 
 export const PAGE_SIZE = 50;
 
-/** `field` and `direction` order the Firestore query; `getKey` orders the local copy. */
+// `field` and `direction` order the Firestore query; `getKey` orders the local copy.
+const NEWEST_FIRST = {
+  field: 'createdAt',
+  direction: 'desc',
+  getKey: record => -record.createdAt,
+};
+const BY_NAME = {
+  field: 'name',
+  direction: 'asc',
+  getKey: record => foldText(record.name),
+};
+
+/** The order of each paged collection. Each needs an index in firestore.indexes.json. */
 export const LIST_ORDERS = {
-  newest: {
-    field: 'createdAt',
-    direction: 'desc',
-    getKey: record => -record.createdAt,
-  },
-  name: {
-    field: 'name',
-    direction: 'asc',
-    getKey: record => foldText(record.name),
-  },
+  broadcasts: NEWEST_FIRST,
+  contacts: BY_NAME,
+  invoices: NEWEST_FIRST,
+  jobs: NEWEST_FIRST,
+  lineItems: BY_NAME,
+  qualifications: NEWEST_FIRST,
+  quotes: NEWEST_FIRST,
+  reviews: NEWEST_FIRST,
+  supportMessages: NEWEST_FIRST,
 };
 
 const buildPage = rows => ({ rows, nextCursor: rows[PAGE_SIZE - 1] ?? null });
 
-const readLocalRows = (records, { collection, order, filter }, lastRow) => {
-  const { getKey } = LIST_ORDERS[order];
+const readLocalRows = (records, { collection, filter }, lastRow) => {
+  const { getKey } = LIST_ORDERS[collection];
   const index = records.getIndex(
-    `${collection} by ${order}`,
+    `sorted ${collection}`,
     () => new SortedIndex(records, collection, getKey),
   );
   const cursor = lastRow && { key: getKey(lastRow), id: lastRow.id };
@@ -34,14 +45,14 @@ const readLocalRows = (records, { collection, order, filter }, lastRow) => {
 
 const fetchRemotePage = async (
   { remote, records },
-  { collection, order, filter },
+  { collection, filter },
   lastRow,
 ) => {
   const rows = [];
   let cursor = lastRow;
   do {
     const documents = await remote.fetchDocuments(collection, {
-      ...LIST_ORDERS[order],
+      ...LIST_ORDERS[collection],
       cursor,
       count: PAGE_SIZE,
     });
@@ -72,7 +83,7 @@ export const shouldPageLocally = ({ engine }) =>
 export const readLocalPage = ({ records }, list, cursor) =>
   buildPage(readLocalRows(records, list, cursor));
 
-/** Returns `{rows, nextCursor}`: the 50 rows of `list`, `{collection, order, filter}`, after `cursor`. */
+/** Returns `{rows, nextCursor}`: the 50 rows of `list`, `{collection, filter}`, after `cursor`. */
 export const fetchPage = async (accountData, list, cursor) =>
   shouldPageLocally(accountData)
     ? readLocalPage(accountData, list, cursor)
