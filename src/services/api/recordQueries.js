@@ -77,7 +77,6 @@ export const useRecordPages = ({
       ...LOCAL_QUERY_OPTIONS,
       queryKey: queryKeys.records([collection], name, {
         params,
-        order,
         isLocal,
       }),
       queryFn: ({ pageParam }) => fetchPage(accountData, list, pageParam),
