@@ -53,6 +53,7 @@ class SearchIndex extends Emitter {
       ),
     };
     records.listRecords('contacts').forEach(contact => this.#addEntry(contact));
+    this.#sortByName();
     this.#scheduleBatch();
   }
 
@@ -87,6 +88,11 @@ class SearchIndex extends Emitter {
       .listEntriesAfter(null, Infinity, acceptAll)
       .map(({ record }) => record);
     return this.#entriesByOrder[order];
+  }
+
+  /** Sorts ahead of time, so that the next keystroke does not have to. */
+  #sortByName() {
+    this.#listEntries('name');
   }
 
   #addEntry(contact) {
@@ -136,8 +142,7 @@ class SearchIndex extends Emitter {
     if (!this.isComplete) {
       this.#scheduleBatch();
     } else if (hadBacklog) {
-      // Sorts now, so that the first keystroke does not have to.
-      this.#listEntries('name');
+      this.#sortByName();
     }
     this.emit();
   }
