@@ -42,9 +42,16 @@ module.exports = {
   plugins: ['import'],
   env: { es2022: true },
   ignorePatterns: ['android/', 'ios/', 'build/', 'test-results/'],
-  settings: { 'import/resolver': { node: { extensions: ['.js', '.jsx'] } } },
+  settings: {
+    'import/extensions': ['.js', '.jsx'],
+    'import/ignore': ['node_modules'],
+    'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+  },
   rules: {
     'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    'import/named': 'error',
+    // The resolver cannot read a package's `exports`, so only relative paths are checked.
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
     'import/no-restricted-paths': [
       'error',
       {
