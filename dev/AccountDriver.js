@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AccountReader } from '../functions/db/AccountReader.js';
 import { runAccountTransaction } from '../functions/db/accountTransaction.js';
+import { splitIntoBatches } from '../functions/domain/arrays.js';
 import { createAccount } from '../functions/features/accounts/createAccount.js';
 import { runCommand } from '../functions/features/commands/runCommand.js';
 import { HOST } from './addresses.js';
@@ -29,13 +30,11 @@ class AccountDriver extends AccountReader {
   /** Returns the created records. An omitted `id` is generated. */
   async createRecords(collection, fieldsList) {
     const records = [];
-    for (let start = 0; start < fieldsList.length; start += BATCH_SIZE) {
+    for (const fieldsBatch of splitIntoBatches(fieldsList, BATCH_SIZE)) {
       const batch = await this.runTransaction(transaction =>
-        fieldsList
-          .slice(start, start + BATCH_SIZE)
-          .map(({ id = randomUUID(), ...fields }) =>
-            transaction.createRecord(collection, id, fields),
-          ),
+        fieldsBatch.map(({ id = randomUUID(), ...fields }) =>
+          transaction.createRecord(collection, id, fields),
+        ),
       );
       records.push(...batch);
     }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { sumBy } from './arrays.js';
 
 // Digits with optional thousands separators, then an optional fraction.
 const DECIMAL_PATTERN = /^(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/;
@@ -9,13 +10,11 @@ const roundToCents = amount => amount.round(0, Big.roundHalfUp).toNumber();
 export const computeLineTotal = ({ qty, unitPriceCents }) =>
   roundToCents(Big(qty).times(unitPriceCents));
 
-const sumLines = lines =>
-  lines.reduce((sum, line) => sum + computeLineTotal(line), 0);
-
 /** Each line rounds half-up to cents; tax rounds once, on the sum of the taxable lines. */
 export const computeTotals = (lines, taxRatePct) => {
-  const subtotalCents = sumLines(lines);
-  const taxableCents = sumLines(lines.filter(line => line.taxable));
+  const subtotalCents = sumBy(lines, computeLineTotal);
+  const taxableLines = lines.filter(line => line.taxable);
+  const taxableCents = sumBy(taxableLines, computeLineTotal);
   const taxCents = roundToCents(Big(taxableCents).times(taxRatePct).div(100));
   return { subtotalCents, taxCents, totalCents: subtotalCents + taxCents };
 };

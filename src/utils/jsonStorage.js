@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../functions/domain/arrays';
 import { UserError } from '../../functions/domain/errors';
 
 // SQLite limits the number of parameters in one statement.
@@ -13,15 +14,11 @@ export class StorageFullError extends UserError {
   }
 }
 
-const splitKeys = keys =>
-  Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, index) =>
-    keys.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
-  );
-
 /** Returns `[key, parsedValue]` for every entry of an AsyncStorage database. */
 export const readAllJson = async storage => {
   const entries = [];
-  for (const keys of splitKeys(await storage.getAllKeys())) {
+  const allKeys = await storage.getAllKeys();
+  for (const keys of splitIntoBatches(allKeys, KEYS_PER_CALL)) {
     for (const [key, json] of Object.entries(await storage.getMany(keys))) {
       entries.push([key, JSON.parse(json)]);
     }
@@ -42,7 +39,7 @@ export const writeJson = async (storage, entries) => {
 };
 
 export const removeKeys = async (storage, keys) => {
-  for (const batch of splitKeys(keys)) {
+  for (const batch of splitIntoBatches(keys, KEYS_PER_CALL)) {
     await storage.removeMany(batch);
   }
 };

@@ -1,5 +1,5 @@
+import { groupBy } from '../arrays.js';
 import { getInstant } from '../dates.js';
-import { groupBy } from '../groupBy.js';
 import { getWaitingSince, isFollowUpDue } from './stages.js';
 
 export const needsCallBack = (contact, today) =>

@@ -1,3 +1,4 @@
+import { sumBy } from '../arrays.js';
 import { computeBalance } from '../money.js';
 
 const getCreatedAt = record => record.createdAt;
@@ -13,9 +14,6 @@ const INSTANT_GETTERS = {
 
 /** The collections whose records belong to a contact's timeline. */
 export const HISTORY_COLLECTIONS = Object.keys(INSTANT_GETTERS);
-
-const sumCents = (invoices, getCents) =>
-  invoices.reduce((sum, invoice) => sum + getCents(invoice), 0);
 
 /** A version whose note has been deleted is an ordinary note. */
 const listNoteConflicts = notes =>
@@ -50,8 +48,8 @@ export const buildHistory = listRecords => {
         ({ collection, record }) =>
           collection === 'jobs' && record.status === 'completed',
       )?.instant ?? null,
-    paidCents: sumCents(invoices, invoice => invoice.amountPaidCents),
-    balanceCents: sumCents(invoices, computeBalance),
+    paidCents: sumBy(invoices, invoice => invoice.amountPaidCents),
+    balanceCents: sumBy(invoices, computeBalance),
     noteConflicts: listNoteConflicts(listRecords('notes')),
   };
 };

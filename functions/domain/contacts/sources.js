@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../arrays.js';
 
 export const SUGGESTED_SOURCES = [
   'Referral',

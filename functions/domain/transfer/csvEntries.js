@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '../arrays.js';
 import { foldText } from '../text.js';
 import {
   GOOGLE_SEPARATOR,

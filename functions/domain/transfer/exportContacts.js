@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy.js';
+import { compareOldestFirst, groupBy } from '../arrays.js';
 import { mapInSlices } from './slices.js';
 import { writeCsv } from './writeCsv.js';
 import { writeVcard } from './writeVcard.js';
@@ -8,8 +8,7 @@ export const EXPORT_FORMATS = {
   vcard: { extension: 'vcf', mimeType: 'text/vcard', writeText: writeVcard },
 };
 
-const sortOldestFirst = records =>
-  [...records].sort((first, second) => first.createdAt - second.createdAt);
+const sortOldestFirst = records => [...records].sort(compareOldestFirst);
 
 /** Returns the text of `contacts` and their `notes` in `format`, a key of `EXPORT_FORMATS`. */
 export const exportContacts = async ({ contacts, notes, format }) => {

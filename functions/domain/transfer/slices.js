@@ -24,8 +24,3 @@ export const mapInSlices = async (items, callback) => {
   await forEachInSlices(items, item => results.push(callback(item)));
   return results;
 };
-
-export const splitIntoBatches = (items, batchSize) =>
-  Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );

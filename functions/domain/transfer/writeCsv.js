@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
+import { splitIntoBatches } from '../arrays.js';
 import { listEmails, listPhones } from '../contacts/details.js';
 import { APP_FIELDS } from './appFields.js';
 import { FORMULA_PATTERN } from './cellValues.js';
 import { listLocations } from './detailFields.js';
 import { serializeNotes } from './noteText.js';
-import { mapInSlices, splitIntoBatches } from './slices.js';
+import { mapInSlices } from './slices.js';
 
 const ROWS_PER_BATCH = 50;
 

@@ -1,7 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import * as yup from 'yup';
+import { splitIntoBatches } from '../../domain/arrays.js';
 import { idField, isValidId } from '../../domain/fields.js';
-import { splitIntoBatches } from '../../domain/transfer/slices.js';
 
 export const UNDO_PAGE_SIZE = 240;
 const MAX_IN_FILTER_VALUES = 30;

@@ -1,4 +1,5 @@
 // What quotes and invoices share. `kind` is quote or invoice.
+import { sumBy } from '../../../functions/domain/arrays';
 import {
   DOCUMENT_KINDS,
   addTotals,
@@ -73,15 +74,9 @@ export const useBillingSummary = () => {
         .filter(quote => getQuoteStatus(quote, today) === 'sent');
       return {
         openQuoteCount: openQuotes.length,
-        quotedCents: openQuotes.reduce(
-          (sum, quote) => sum + quote.totalCents,
-          0,
-        ),
+        quotedCents: sumBy(openQuotes, quote => quote.totalCents),
         unpaidInvoiceCount: unpaidInvoices.length,
-        totalDueCents: unpaidInvoices.reduce(
-          (sum, invoice) => sum + computeBalance(invoice),
-          0,
-        ),
+        totalDueCents: sumBy(unpaidInvoices, computeBalance),
       };
     },
   });

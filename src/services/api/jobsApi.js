@@ -1,3 +1,4 @@
+import { compareOldestFirst } from '../../../functions/domain/arrays';
 import { getStageFields } from '../../../functions/domain/contacts/stages';
 import {
   buildAgenda,
@@ -74,7 +75,7 @@ export const useUnscheduledJobs = () =>
       records
         .listRecordsBy('jobs', 'start', null)
         .filter(needsScheduling)
-        .sort((first, second) => first.createdAt - second.createdAt),
+        .sort(compareOldestFirst),
   });
 
 /** `range` is `{id, start, end}`, where `id` is the job being moved, if any. */

@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo } from 'react';
+import { compareNewestFirst } from '../../../functions/domain/arrays';
 import { useAccountData } from '../../context/SessionContext';
 import { fetchPage, readLocalPage, shouldPageLocally } from '../sync/paging';
 import { dependsOnCollections, queryKeys } from './queryKeys';
@@ -54,9 +55,7 @@ export const useRecordsBy = (collection, field, value) =>
     params: { field, value },
     collections: [collection],
     select: records =>
-      records
-        .listRecordsBy(collection, field, value)
-        .sort((first, second) => second.createdAt - first.createdAt),
+      records.listRecordsBy(collection, field, value).sort(compareNewestFirst),
   });
 
 /**

@@ -1,5 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { compareNewestFirst } from '../../../functions/domain/arrays';
 import {
   buildCreateChange,
   buildUpdateChange,
@@ -36,10 +37,7 @@ export const useImports = () =>
   useRecordQuery({
     name: 'imports',
     collections: ['imports'],
-    select: records =>
-      records
-        .listRecords('imports')
-        .sort((first, second) => second.createdAt - first.createdAt),
+    select: records => records.listRecords('imports').sort(compareNewestFirst),
   });
 
 export const useImport = importId => useRecord('imports', importId);

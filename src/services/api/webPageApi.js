@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '../../../functions/domain/arrays';
 import { isQualificationExpired } from '../../../functions/domain/qualifications';
 import { buildUpdateChange } from '../../../functions/domain/sync/changes';
 import { useAccount } from '../../context/AccountContext';
@@ -22,7 +23,7 @@ export const usePageContent = () => {
         .sort((first, second) => second.publishedAt - first.publishedAt),
       reviews: records
         .listRecordsBy('reviews', 'hidden', false)
-        .sort((first, second) => second.createdAt - first.createdAt),
+        .sort(compareNewestFirst),
       qualifications: records
         .listRecordsBy('qualifications', 'status', 'verified')
         .filter(qualification => !isQualificationExpired(qualification, today)),

@@ -1,7 +1,7 @@
+import { groupBy } from '../../../functions/domain/arrays';
 import { buildRecord } from '../../../functions/domain/collections';
 import { getChangedValues } from '../../../functions/domain/sync/changes';
 import { Emitter } from '../../utils/Emitter';
-import { groupBy } from '../../../functions/domain/groupBy';
 import { FieldIndex } from './FieldIndex';
 import { convertToLocalRecord } from './LocalCopy';
 

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { groupBy } from '../../../../functions/domain/groupBy';
+import { groupBy } from '../../../../functions/domain/arrays';
 import { MAX_ITEMS } from '../../../../functions/domain/limits';
 import { searchTrades } from '../../../../functions/domain/trades';
 import Sheet from '../../../components/Modal/Sheet';
