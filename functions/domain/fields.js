@@ -38,6 +38,13 @@ export const phoneField = createTextField(MAX_LENGTH.phone).test(
   value => !value || isPlausiblePhone(value),
 );
 
+/** A phone that is required unless the same object has an `email`. */
+export const phoneOrEmailField = phoneField.test(
+  'reachable',
+  'Add a phone or email',
+  (phone, { parent }) => Boolean(phone || parent.email),
+);
+
 export const dateField = yup
   .string()
   .nullable()

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { getPhoneKey } from './contacts/details.js';
-import { createTextField, emailField, phoneField } from './fields.js';
+import { createTextField, emailField, phoneOrEmailField } from './fields.js';
 import { MAX_LENGTH } from './limits.js';
 import { collapseWhitespace } from './truncateText.js';
 
@@ -13,15 +13,12 @@ const createLineField = maxLength =>
 /** What a visitor types into the request and booking forms. */
 export const visitorSchema = yup.object({
   name: createLineField(MAX_LENGTH.name).required('Enter your name'),
-  phone: phoneField
+  phone: phoneOrEmailField
     .transform(collapseWhitespace)
     .test(
       'complete',
       'Enter the whole number, like (303) 555-0142',
       phone => !phone || getPhoneKey(phone).length >= MIN_PHONE_DIGIT_COUNT,
-    )
-    .test('reachable', 'Add a phone or email', (phone, { parent }) =>
-      Boolean(phone || parent.email),
     ),
   email: emailField,
   address: createLineField(MAX_LENGTH.address),

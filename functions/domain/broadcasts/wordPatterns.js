@@ -2,7 +2,7 @@
 // Words hold only letters and digits, so they need no escaping.
 import { foldText } from '../text.js';
 
-export const OPTIONAL_SPACE = ' ?';
+const OPTIONAL_SPACE = ' ?';
 
 /** Returns the words of `text` without case, accents, punctuation or invisible characters. */
 export const splitWords = text =>

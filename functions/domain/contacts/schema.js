@@ -1,5 +1,10 @@
 import * as yup from 'yup';
-import { createTextField, emailField, phoneField } from '../fields.js';
+import {
+  createTextField,
+  emailField,
+  phoneField,
+  phoneOrEmailField,
+} from '../fields.js';
 import { MAX_ITEMS, MAX_LENGTH } from '../limits.js';
 
 const labelField = createTextField(MAX_LENGTH.label);
@@ -16,11 +21,7 @@ const createDetailList = fields =>
 export const contactSchema = yup.object({
   name: createTextField(MAX_LENGTH.name).required('Add a name'),
   company: createTextField(MAX_LENGTH.name),
-  phone: phoneField.test(
-    'reachable',
-    'Add a phone or email',
-    (phone, { parent }) => Boolean(phone || parent.email),
-  ),
+  phone: phoneOrEmailField,
   phoneLabel: labelField,
   email: emailField,
   emailLabel: labelField,

@@ -65,21 +65,21 @@ const deduplicateDetails = (details, getIdentity, onOverflow) => {
  */
 export const buildDetailFields = ({ phones, emails, addresses }) => {
   const extras = [];
-  const deduplicate = (noun, details, getIdentity) =>
+  const deduplicateList = (noun, details, getIdentity) =>
     deduplicateDetails(details, getIdentity, detail =>
       extras.push(convertToExtra(noun, detail)),
     );
-  const [phone = EMPTY_DETAIL, ...morePhones] = deduplicate(
+  const [phone = EMPTY_DETAIL, ...morePhones] = deduplicateList(
     'Phone',
     phones,
     getPhoneIdentity,
   );
-  const [email = EMPTY_DETAIL, ...moreEmails] = deduplicate(
+  const [email = EMPTY_DETAIL, ...moreEmails] = deduplicateList(
     'Email',
     emails,
     getEmailIdentity,
   );
-  const [address = EMPTY_DETAIL, ...moreAddresses] = deduplicate(
+  const [address = EMPTY_DETAIL, ...moreAddresses] = deduplicateList(
     'Address',
     addresses.filter(({ value }) => value),
     getAddressIdentity,

@@ -31,7 +31,7 @@ const areMarkedDistinct = (first, second) =>
   first.distinctFromIds.includes(second.id) ||
   second.distinctFromIds.includes(first.id);
 
-const compareAges = (first, second) =>
+const compareByCreation = (first, second) =>
   first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
 
 /** Returns `[key, contacts]` for each key of `rule` that is evidence, in key order. */
@@ -58,7 +58,7 @@ export const findDuplicates = async contacts => {
   const pairsById = new Map();
 
   const addPairs = (group, reason) =>
-    group.sort(compareAges).forEach((newer, index) => {
+    group.sort(compareByCreation).forEach((newer, index) => {
       const older = group
         .slice(0, Math.min(index, MAX_CANDIDATE_COUNT))
         .find(candidate => !areMarkedDistinct(candidate, newer));

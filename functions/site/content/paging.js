@@ -3,7 +3,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { isValidId } from '../../domain/fields.js';
 import { PageError } from '../errors.js';
 
-export const PAGE_SIZE = 9;
+const PAGE_SIZE = 9;
 
 // The `page` parameter is the page number, then the instant and id of the preceding record.
 const PAGE_PARAMETER_PATTERN = /^([1-9]\d{0,5})-(\d{1,15})-(.+)$/;

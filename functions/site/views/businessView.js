@@ -12,7 +12,7 @@ import { buildImageView } from './imageView.js';
 
 const MAX_INITIAL_COUNT = 2;
 
-export const getInitials = name =>
+const getInitials = name =>
   name
     .split(/\s+/)
     .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
