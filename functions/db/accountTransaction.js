@@ -5,6 +5,7 @@ import {
   buildRecord,
   buildTombstone,
 } from '../domain/collections.js';
+import { getLocalDate } from '../domain/dates.js';
 import { INACTIVE_ACCOUNT_MESSAGE, UserError } from '../domain/errors.js';
 import { AccountReader } from './AccountReader.js';
 
@@ -26,6 +27,11 @@ class AccountTransaction extends AccountReader {
     this.now = context.getNow();
     this.settings = context.settings;
     this.account = null;
+  }
+
+  /** The date of `now` in the account's time zone. */
+  get today() {
+    return getLocalDate(this.now, this.account.timezone);
   }
 
   readSnapshot(referenceOrQuery) {
@@ -152,7 +158,7 @@ class AccountTransaction extends AccountReader {
  * raises the account's `seq` once and stamps it on every synced record written.
  * `callback` may run again on contention, so it must have no other side effects.
  *
- * `transaction` also exposes `account`, `accountId`, `now` and `settings`.
+ * `transaction` also exposes `account`, `accountId`, `now`, `today` and `settings`.
  * Throws `permission-denied` for an inactive or missing account unless `allowInactive` is set.
  */
 export const runAccountTransaction = (

@@ -4,7 +4,7 @@ import {
 } from '../../domain/billing/documents.js';
 import { isUnpaid } from '../../domain/billing/invoices.js';
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
-import { formatDate, getLocalDate } from '../../domain/dates.js';
+import { formatDate } from '../../domain/dates.js';
 import { buildLinkUrl } from '../../domain/links.js';
 import { computeBalance, formatMoney } from '../../domain/money.js';
 import {
@@ -13,9 +13,6 @@ import {
 } from '../messages/queueMessage.js';
 import { renderSms } from '../messages/renderMessage.js';
 import { issueDocument } from './issueDocument.js';
-
-export const getToday = ({ now, account }) =>
-  getLocalDate(now, account.timezone);
 
 const describeAmount = (kind, record) => {
   const total = formatMoney(record.totalCents);
@@ -81,7 +78,7 @@ export const sendDocument = async (
   const contact = await transaction.getRecord('contacts', record.contactId);
   const isDraft = record.status === 'draft';
   if (isDraft) {
-    assertSendable(kind, record, getToday(transaction));
+    assertSendable(kind, record, transaction.today);
   }
   const messageId = `${SERVER_ID_PREFIX}${requestKey}`;
   await queueDocumentMessage(transaction, {

@@ -1,17 +1,14 @@
 import * as yup from 'yup';
-import { getStageFields } from '../../domain/contacts/stages.js';
 import { getLocalDate, getWeekday } from '../../domain/dates.js';
 import { UserError } from '../../domain/errors.js';
 import { idField } from '../../domain/fields.js';
 import { isBlockingJob, isBookingRequest } from '../../domain/jobs/status.js';
 import { SLOT_UNAVAILABLE_MESSAGE, addBuffer } from '../../domain/slots.js';
+import { advanceContactStage } from '../contacts/advanceContactStage.js';
 import { queueBookingMessage } from './bookingMessages.js';
 import { queryOverlappingJobs } from './queryJobs.js';
 
 const schema = yup.object({ jobId: idField });
-
-const getAccountDate = (transaction, instant) =>
-  getLocalDate(instant, transaction.account.timezone);
 
 const getBookingJob = async (transaction, jobId) => {
   const job = await transaction.getRecord('jobs', jobId);
@@ -23,7 +20,8 @@ const getBookingJob = async (transaction, jobId) => {
 
 /** Returns the other jobs, of any status, that overlap `job` or its buffers. */
 const queryNeighbors = async (transaction, job) => {
-  const weekday = getWeekday(getAccountDate(transaction, job.start));
+  const { timezone } = transaction.account;
+  const weekday = getWeekday(getLocalDate(job.start, timezone));
   const { bufferMin } = await transaction.getRecord(
     'availability',
     `${transaction.accountId}_${weekday}`,
@@ -40,17 +38,6 @@ const answerRequest = (transaction, job, outcome) => {
     status: outcome === 'confirmed' ? 'scheduled' : 'cancelled',
   });
   return queueBookingMessage(transaction, job, outcome);
-};
-
-const markContactWon = async (transaction, contactId) => {
-  const contact = await transaction.getRecord('contacts', contactId);
-  const { now } = transaction;
-  const clock = { now, today: getAccountDate(transaction, now) };
-  transaction.updateRecord(
-    'contacts',
-    contactId,
-    getStageFields(contact, 'won', clock),
-  );
 };
 
 /** Schedules a request and cancels those that competed for its slot. Returns `{displacedCount}`. */
@@ -72,7 +59,7 @@ const confirmBooking = {
       throw new UserError(SLOT_UNAVAILABLE_MESSAGE);
     }
     await answerRequest(transaction, job, 'confirmed');
-    await markContactWon(transaction, job.contactId);
+    await advanceContactStage(transaction, job.contactId, 'won');
 
     const displacedRequests = neighbors.filter(isBookingRequest);
     for (const request of displacedRequests) {

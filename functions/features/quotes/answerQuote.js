@@ -2,31 +2,21 @@ import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { formatDocumentName } from '../../domain/billing/documents.js';
 import { getQuoteStatus } from '../../domain/billing/quotes.js';
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
-import { getStageFields } from '../../domain/contacts/stages.js';
 import { getRecipient } from '../../domain/messages.js';
 import { formatMoney } from '../../domain/money.js';
-import { getToday } from '../billing/sendDocument.js';
+import { advanceContactStage } from '../contacts/advanceContactStage.js';
 import { cancelMessagesBy, queueOwnerEmail } from '../messages/queueMessage.js';
 
 const isOpenQuote = (transaction, quote) =>
-  getQuoteStatus(quote, getToday(transaction)) === 'sent';
-
-/** Applies the stage `event` to the contact of `quote`, and returns the contact. */
-export const advanceContactStage = async (transaction, quote, event) => {
-  const contact = await transaction.getRecord('contacts', quote.contactId);
-  return transaction.updateRecord(
-    'contacts',
-    contact.id,
-    getStageFields(contact, event, {
-      now: transaction.now,
-      today: getToday(transaction),
-    }),
-  );
-};
+  getQuoteStatus(quote, transaction.today) === 'sent';
 
 /** Locks `quote`, makes its contact a customer and creates a job that needs scheduling. */
 export const acceptQuote = async (transaction, quote) => {
-  const contact = await advanceContactStage(transaction, quote, 'won');
+  const contact = await advanceContactStage(
+    transaction,
+    quote.contactId,
+    'won',
+  );
   const job = transaction.createRecord(
     'jobs',
     `${SERVER_ID_PREFIX}quote_${quote.id}`,

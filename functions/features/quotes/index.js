@@ -7,9 +7,10 @@ import {
 } from '../../domain/billing/schemas.js';
 import { UserError } from '../../domain/errors.js';
 import { idField } from '../../domain/fields.js';
-import { getToday, sendDocument } from '../billing/sendDocument.js';
+import { sendDocument } from '../billing/sendDocument.js';
+import { advanceContactStage } from '../contacts/advanceContactStage.js';
 import { cancelMessagesBy } from '../messages/queueMessage.js';
-import { acceptQuote, advanceContactStage } from './answerQuote.js';
+import { acceptQuote } from './answerQuote.js';
 import { expireQuotes } from './expireQuotes.js';
 
 const REFUSALS_BY_STATUS = {
@@ -22,7 +23,7 @@ const REFUSALS_BY_STATUS = {
 /** Returns the quote, or throws a UserError when its status is not in `allowedStatuses`. */
 const getQuote = async (transaction, quoteId, allowedStatuses) => {
   const quote = await transaction.getRecord('quotes', quoteId);
-  const status = getQuoteStatus(quote, getToday(transaction));
+  const status = getQuoteStatus(quote, transaction.today);
   if (!allowedStatuses.includes(status)) {
     throw new UserError(REFUSALS_BY_STATUS[status]);
   }
@@ -34,7 +35,7 @@ const sendQuote = {
   schema: yup.object({ quoteId: idField, channel: channelField }),
   async run(transaction, { quoteId, channel }, { requestKey }) {
     const quote = await getQuote(transaction, quoteId, ['draft', 'sent']);
-    await advanceContactStage(transaction, quote, 'quoted');
+    await advanceContactStage(transaction, quote.contactId, 'quoted');
     return sendDocument(transaction, {
       kind: 'quote',
       record: quote,
