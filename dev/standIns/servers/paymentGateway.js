@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { Eta } from 'eta';
 import express from 'express';
 import { Webhook } from 'standardwebhooks';
@@ -71,9 +71,7 @@ export const startPaymentGateway = async ({
     requireToken,
     express.json(),
     (request, response) => {
-      const id = createHash('sha256')
-        .update(request.get('Idempotency-Key'))
-        .digest('hex');
+      const id = hash('sha256', request.get('Idempotency-Key'));
       sessionsById.set(id, request.body);
       response
         .status(201)

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { dequal } from 'dequal';
 import { getApproximatePosition } from '../../domain/broadcasts/grid.js';
 import { createBroadcastSchema } from '../../domain/broadcasts/schema.js';
@@ -39,9 +39,9 @@ const choosePostSlug = async (transaction, broadcastId, content) => {
     'broadcasts',
     query => query.where('slug', '==', slug).limit(1),
   );
-  const hash = createHash('sha256').update(broadcastId).digest('hex');
+  const digest = hash('sha256', broadcastId);
   return existingBroadcast
-    ? `${slug}-${hash.slice(0, SLUG_SUFFIX_LENGTH)}`
+    ? `${slug}-${digest.slice(0, SLUG_SUFFIX_LENGTH)}`
     : slug;
 };
 

@@ -1,6 +1,6 @@
 // A `media` document is written before its bytes and outlives them as a tombstone,
 // so a key is written once and the sweep can find every stored file.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { DAY_MS } from '../../domain/dates.js';
 import { UserError } from '../../domain/errors.js';
 import { MAX_IMAGE_BYTES, parseMediaKey } from '../../domain/media.js';
@@ -28,7 +28,7 @@ const writeFile = async (context, key, fileName, bytes) => {
  */
 export const storeImage = async (context, key, buffer) => {
   const { bytes, width, height } = await encodeOriginal(buffer);
-  const uploadHash = createHash('sha256').update(buffer).digest('hex');
+  const uploadHash = hash('sha256', buffer);
   const reference = getMediaReference(context, key);
   await context.firestore.runTransaction(async transaction => {
     const media = (await transaction.get(reference)).data();

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import * as yup from 'yup';
 import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { formatDocumentName } from '../../domain/billing/documents.js';
@@ -58,7 +58,7 @@ const recordOnlinePayment = async (
   { accountId, invoiceId, paymentId, amountCents },
 ) => {
   const invoice = await transaction.getRecord('invoices', invoiceId);
-  const digest = createHash('sha256').update(paymentId).digest('hex');
+  const digest = hash('sha256', paymentId);
   const id = `${SERVER_ID_PREFIX}online_${accountId}_${digest}`;
   if (await transaction.findRecord('payments', id)) {
     return;

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { AccountReader } from '../../db/AccountReader.js';
 import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
@@ -13,10 +13,10 @@ const VERSION_LENGTH = 32;
 
 /** A media key is written once, so the key in the details also identifies the document's bytes. */
 const computeVersion = qualification =>
-  createHash('sha256')
-    .update(JSON.stringify(getQualificationDetails(qualification)))
-    .digest('hex')
-    .slice(0, VERSION_LENGTH);
+  hash('sha256', JSON.stringify(getQualificationDetails(qualification))).slice(
+    0,
+    VERSION_LENGTH,
+  );
 
 const getQualification = async ({ firestore }, id) => {
   const qualification =

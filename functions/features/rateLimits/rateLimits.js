@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
 import { HOUR_MS } from '../../domain/dates.js';
@@ -31,7 +31,7 @@ export const consumeRateLimit = async (context, key, limitPerHour) => {
   const windowIndex = Math.floor(context.getNow() / HOUR_MS);
   const reference = context.firestore
     .collection('rateLimits')
-    .doc(createHash('sha256').update(`${windowIndex}:${key}`).digest('hex'));
+    .doc(hash('sha256', `${windowIndex}:${key}`));
   const readCount = async () => (await reference.get()).get('count') ?? 0;
 
   if ((await readCount()) >= limitPerHour) {
