@@ -1,13 +1,9 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { OFFLINE_MESSAGE, UserError } from '../domain/errors.js';
 import { MEDIA_API_PATH } from '../domain/media.js';
 
 // Long enough to transfer 1 MB at 100 kbit/s.
 const TIMEOUT_MS = 90000;
-
-const decodeBase64 = base64 =>
-  Uint8Array.from(globalThis.atob(base64), character =>
-    character.charCodeAt(0),
-  );
 
 const fetchJson = async (url, options, timeoutMs) => {
   const controller = new AbortController();
@@ -58,7 +54,7 @@ export const createServerMediaStore = ({
       await sendRequest(buildUrl(key), {
         method: 'PUT',
         headers: { 'Content-Type': 'application/octet-stream' },
-        body: decodeBase64(base64),
+        body: fromBase64(base64),
       });
       return buildUrl(key);
     },
