@@ -5,6 +5,7 @@ import {
   resetSyncEpoch,
   setAccountStatus,
 } from '../features/accounts/manageAccount.js';
+import { printJson } from './printJson.js';
 
 const STATUS_BY_COMMAND = { activate: 'active', deactivate: 'inactive' };
 
@@ -26,7 +27,7 @@ export const registerAccountCommands = (program, getContext) => {
         businessName: name,
         timezone,
       });
-      console.log(JSON.stringify({ ...account, email, password }, null, 2));
+      printJson({ ...account, email, password });
     });
 
   for (const [name, status] of Object.entries(STATUS_BY_COMMAND)) {

@@ -10,6 +10,7 @@ import {
   importAccountContacts,
 } from '../features/contacts/transferContacts.js';
 import { describeAddition } from './describeAddition.js';
+import { printJson } from './printJson.js';
 
 const OWNER_ONLY_MODE = 0o600;
 
@@ -22,7 +23,7 @@ const readSource = async path =>
 
 const printReport = (fields, plan) => {
   const skipped = plan.skipped.map(({ row, reason }) => ({ row, reason }));
-  console.log(JSON.stringify({ ...fields, skipped }, null, 2));
+  printJson({ ...fields, skipped });
 };
 
 const getExportFormat = path => {

@@ -7,8 +7,7 @@ import {
   listQualifications,
   viewQualification,
 } from '../features/qualifications/verification.js';
-
-const printJson = value => console.log(JSON.stringify(value, null, 2));
+import { printJson } from './printJson.js';
 
 /** `mkdtemp` makes a directory that only the current user can read. */
 const saveDocument = async bytes => {

@@ -4,6 +4,7 @@ import {
   readThread,
   sendReply,
 } from '../features/support/staffReplies.js';
+import { printJson } from './printJson.js';
 
 const describeSender = ({ fromSupport, accountId }) => {
   if (fromSupport) {
@@ -12,7 +13,6 @@ const describeSender = ({ fromSupport, accountId }) => {
   return accountId ? 'account holder' : 'signed out; address not verified';
 };
 
-// JSON escapes control characters, so a message cannot drive the terminal.
 const printMessages = messages => {
   const rows = messages.map(message => ({
     sentAt: new Date(message.sentAt).toISOString(),
@@ -21,7 +21,7 @@ const printMessages = messages => {
     subject: message.subject || undefined,
     body: message.body,
   }));
-  console.log(JSON.stringify(rows, null, 2));
+  printJson(rows);
 };
 
 export const registerSupportCommands = (program, getContext) => {
