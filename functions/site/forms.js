@@ -1,6 +1,6 @@
-import express from 'express';
 import * as yup from 'yup';
 import { PageError } from './errors.js';
+import { parseRawBody } from './parseRawBody.js';
 
 const MAX_FORM_BYTES = 64 * 1024;
 const FORM_CONTENT_TYPE = 'application/x-www-form-urlencoded';
@@ -10,16 +10,14 @@ const normalizeText = text =>
   text.replace(/\r\n?/g, '\n').replace(/(?![\n\t])\p{Cc}/gu, '');
 
 const decodeFormBody = (request, response, next) => {
-  // Cloud Functions has already read the stream, with its own limit and parser.
-  const bytes = request.rawBody ?? request.body;
-  const hasBody = Buffer.isBuffer(bytes) && bytes.length > 0;
-  if (hasBody && bytes.length > MAX_FORM_BYTES) {
+  const bytes = request.body;
+  if (bytes.length > MAX_FORM_BYTES) {
     throw new PageError(413);
   }
-  if (hasBody && !request.is(FORM_CONTENT_TYPE)) {
+  if (bytes.length > 0 && !request.is(FORM_CONTENT_TYPE)) {
     throw new PageError(415);
   }
-  const fields = new URLSearchParams(hasBody ? bytes.toString() : '');
+  const fields = new URLSearchParams(bytes.toString());
   request.body = Object.fromEntries(
     [...fields].map(([name, value]) => [name, normalizeText(value)]),
   );
@@ -27,10 +25,7 @@ const decodeFormBody = (request, response, next) => {
 };
 
 /** Middleware that sets `request.body` to a flat object of strings. */
-export const parseFormBody = [
-  express.raw({ type: () => true, limit: MAX_FORM_BYTES }),
-  decodeFormBody,
-];
+export const parseFormBody = [parseRawBody(MAX_FORM_BYTES), decodeFormBody];
 
 export const EMPTY_FORM = { values: {}, errors: {} };
 

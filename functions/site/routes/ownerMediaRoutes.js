@@ -1,5 +1,5 @@
 // The endpoint of functions/client/serverMediaStore.js. Every reply is JSON.
-import express, { Router } from 'express';
+import { Router } from 'express';
 import * as logger from 'firebase-functions/logger';
 import { AccountReader } from '../../db/AccountReader.js';
 import { assertActiveAccount } from '../../db/accountTransaction.js';
@@ -13,6 +13,7 @@ import {
   storeImage,
 } from '../../features/media/imageStorage.js';
 import { isImageUsed } from '../../features/media/imageUsage.js';
+import { parseRawBody } from '../parseRawBody.js';
 
 const PREVIEW_VARIANT = { width: 640, format: 'jpeg', fit: 'inside' };
 
@@ -87,14 +88,10 @@ export const createOwnerMediaRouter = context => {
       await assertActiveOwner(context, request, response.locals.key);
       next();
     })
-    .put(
-      express.raw({ type: () => true, limit: MAX_IMAGE_BYTES }),
-      async (request, response) => {
-        // Under Cloud Functions the stream has already been read into `rawBody`.
-        const buffer = request.rawBody ?? request.body ?? Buffer.alloc(0);
-        response.json(await storeImage(context, response.locals.key, buffer));
-      },
-    )
+    .put(parseRawBody(MAX_IMAGE_BYTES), async (request, response) => {
+      const { key } = response.locals;
+      response.json(await storeImage(context, key, request.body));
+    })
     .get(async (request, response) => {
       const { key } = response.locals;
       const bytes =

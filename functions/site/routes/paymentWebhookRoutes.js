@@ -1,10 +1,11 @@
-import express, { Router } from 'express';
+import { Router } from 'express';
 import * as logger from 'firebase-functions/logger';
 import { WebhookVerificationError } from 'standardwebhooks';
 import { UserError } from '../../domain/errors.js';
 import { handleGatewayEvent } from '../../features/payments/handleGatewayEvent.js';
+import { parseRawBody } from '../parseRawBody.js';
 
-const parseRawBody = express.raw({ type: () => true, limit: '64kb' });
+const MAX_EVENT_BYTES = 64 * 1024;
 
 /** Returns the HTTP status for an event that a retry cannot fix, or null for any other `error`. */
 const getRefusalStatus = error => {
@@ -20,18 +21,16 @@ const getRefusalStatus = error => {
 export const createPaymentWebhookRouter = context =>
   Router().post(
     '/webhooks/payments',
-    parseRawBody,
+    parseRawBody(MAX_EVENT_BYTES),
     async (request, response) => {
       const gateway = context.gateways.payments;
       if (!gateway) {
         return response.sendStatus(404);
       }
-      // Cloud Functions consumes the stream before Express and keeps the bytes in `rawBody`.
-      const rawBody = request.rawBody ?? request.body ?? '';
       try {
         await handleGatewayEvent(
           context,
-          gateway.verifyEvent(rawBody, request.headers),
+          gateway.verifyEvent(request.body, request.headers),
         );
         return response.sendStatus(204);
       } catch (error) {
