@@ -6,6 +6,7 @@ import { createBookingRouter } from './routes/bookingRoutes.js';
 import { createBusinessRouter } from './routes/businessRoutes.js';
 import { createInvoiceRouter } from './routes/invoiceRoutes.js';
 import { createMediaRouter } from './routes/mediaRoutes.js';
+import { createPaymentWebhookRouter } from './routes/paymentWebhookRoutes.js';
 import { createQuoteRouter } from './routes/quoteRoutes.js';
 import { createRequestRouter } from './routes/requestRoutes.js';
 import { createReviewRouter } from './routes/reviewRoutes.js';
@@ -26,10 +27,11 @@ export const createSiteApp = context => {
   app.use(createMediaRouter(context));
   app.use(createQuoteRouter(context));
   app.use(createInvoiceRouter(context));
+  app.use(createPaymentWebhookRouter(context));
   app.use(createReviewRouter(context));
 
   app.use('/:slug', loadBusiness(context));
-  app.use(createBusinessRouter(context));
+  app.use(createBusinessRouter());
   app.use(createRequestRouter(context));
   app.use(createBookingRouter(context));
 

@@ -1,8 +1,9 @@
 // Middleware that resolves a URL to an account. Both loaders set these `response.locals`:
-// `reader` (an AccountReader), `account` (its record) and
+// `reader` (an AccountReader), `account` (its record), `availability`, `today` and
 // `business` (see views/businessView.js), from which the layout takes its branding.
 import pTimeout from 'p-timeout';
 import { AccountReader } from '../db/AccountReader.js';
+import { getLocalDate } from '../domain/dates.js';
 import { isAllowedSlug } from '../domain/slugs.js';
 import { findLink } from '../features/links/links.js';
 import { getMediaId } from '../gateways/mediaBytes.js';
@@ -36,7 +37,8 @@ const readAccountLocals = async (context, accountId) => {
     page,
     availability,
   });
-  return { reader, account, availability, business };
+  const today = getLocalDate(context.getNow(), account.timezone);
+  return { reader, account, availability, business, today };
 };
 
 /**
@@ -77,7 +79,7 @@ export const readPublicBusiness = async (context, slug) => {
 };
 
 /**
- * Mounted once on `/:slug`, before every public page. Also sets `response.locals.availability`.
+ * Mounted once on `/:slug`, before every public page.
  * An old or capitalized slug is redirected; an unpublished or inactive business is 404.
  */
 export const loadBusiness = context => async (request, response, next) => {

@@ -1,5 +1,4 @@
 import { Router } from 'express';
-import { getLocalDate } from '../../domain/dates.js';
 import { formatCount } from '../../domain/text.js';
 import { readListPage, readNewest } from '../content/paging.js';
 import {
@@ -64,9 +63,9 @@ const renderListPage = (
   });
 };
 
-const createHomeHandler = context => async (request, response) => {
+const showHome = async (request, response) => {
   const { locals } = response;
-  const { reader, account, business } = locals;
+  const { reader, business, today } = locals;
   const [summaries, posts, reviews, qualifications] = await Promise.all([
     readSummaries(reader),
     readNewest(reader, POST_LIST, PREVIEW_COUNT),
@@ -79,15 +78,12 @@ const createHomeHandler = context => async (request, response) => {
     ...buildSummaryView(locals, summaries),
     posts: posts.map(post => buildPostView(locals, post)),
     reviews: reviews.map(review => buildReviewView(locals, review)),
-    qualifications: listQualificationViews(
-      qualifications,
-      getLocalDate(context.getNow(), account.timezone),
-    ),
+    qualifications: listQualificationViews(qualifications, today),
   });
 };
 
 /** Serves all published work, or with `:service` that of one service. */
-const handlePostList = async ({ params, query }, response) => {
+const showPostList = async ({ params, query }, response) => {
   const { locals } = response;
   const { reader, business } = locals;
   const [summaries, list] = await Promise.all([
@@ -127,7 +123,7 @@ const handlePostList = async ({ params, query }, response) => {
   });
 };
 
-const handlePost = async ({ params }, response) => {
+const showPost = async ({ params }, response) => {
   const { locals } = response;
   const { reader, business } = locals;
   const record = await findPost(reader, params.post);
@@ -159,7 +155,7 @@ const handlePost = async ({ params }, response) => {
   });
 };
 
-const handleReviewList = async ({ query }, response) => {
+const showReviewList = async ({ query }, response) => {
   const { locals } = response;
   const [summaries, list] = await Promise.all([
     readSummaries(locals.reader),
@@ -180,11 +176,11 @@ const handleReviewList = async ({ query }, response) => {
 const validateContentSlug = (request, response, next, slug) =>
   CONTENT_SLUG_PATTERN.test(slug) ? next() : next(new PageError(404));
 
-export const createBusinessRouter = context =>
+export const createBusinessRouter = () =>
   Router()
     .param('post', validateContentSlug)
     .param('service', validateContentSlug)
-    .get('/:slug', createHomeHandler(context))
-    .get(['/:slug/projects', '/:slug/services/:service'], handlePostList)
-    .get('/:slug/projects/:post', handlePost)
-    .get('/:slug/reviews', handleReviewList);
+    .get('/:slug', showHome)
+    .get(['/:slug/projects', '/:slug/services/:service'], showPostList)
+    .get('/:slug/projects/:post', showPost)
+    .get('/:slug/reviews', showReviewList);

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import * as logger from 'firebase-functions/logger';
 import { isOverdue } from '../../domain/billing/invoices.js';
-import { formatDate, getLocalDate } from '../../domain/dates.js';
+import { formatDate } from '../../domain/dates.js';
 import { buildLinkUrl } from '../../domain/links.js';
 import { computeBalance, formatMoney } from '../../domain/money.js';
 import {
@@ -12,7 +12,6 @@ import { PaymentGatewayError } from '../../gateways/payments.js';
 import { PageError } from '../errors.js';
 import { loadLink } from '../loaders.js';
 import { renderDocumentPage } from '../renderDocumentPage.js';
-import { createPaymentWebhookRouter } from './paymentWebhookRoutes.js';
 
 const SETTLED_NOTICES = {
   paid: { tone: 'success', text: 'Thank you. This invoice is paid in full.' },
@@ -42,8 +41,7 @@ const loadInvoice = async (request, response, next) => {
 
 export const createInvoiceRouter = context => {
   const showInvoice = async (request, response) => {
-    const { account, invoice } = response.locals;
-    const today = getLocalDate(context.getNow(), account.timezone);
+    const { account, invoice, today } = response.locals;
     const balanceCents = computeBalance(invoice);
     const canPay = canPayOnline(context, { account, invoice });
     await renderDocumentPage(response, {
@@ -90,7 +88,7 @@ export const createInvoiceRouter = context => {
     }
   };
 
-  const router = Router().use(createPaymentWebhookRouter(context));
+  const router = Router();
   router
     .route('/i/:token')
     .all(loadLink(context, 'invoice', { allowInactive: true }), loadInvoice)

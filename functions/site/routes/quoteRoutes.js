@@ -1,6 +1,5 @@
 import { Router } from 'express';
 import { getQuoteStatus } from '../../domain/billing/quotes.js';
-import { getLocalDate } from '../../domain/dates.js';
 import { buildLinkUrl } from '../../domain/links.js';
 import {
   answerQuote,
@@ -29,7 +28,7 @@ const buildNotice = (status, businessName) =>
 
 export const createQuoteRouter = context => {
   const showQuote = async (request, response) => {
-    const { link, reader, account, business } = response.locals;
+    const { link, reader, business, today } = response.locals;
     const quote = await reader.getRecord('quotes', link.recordId);
     if (quote.publicToken !== link.id) {
       throw new PageError(410, {
@@ -37,10 +36,7 @@ export const createQuoteRouter = context => {
         message: `${business.name} has changed it. Open the link in their latest message, or ask them for the new quote.`,
       });
     }
-    const status = getQuoteStatus(
-      quote,
-      getLocalDate(context.getNow(), account.timezone),
-    );
+    const status = getQuoteStatus(quote, today);
     await renderDocumentPage(response, {
       kind: 'quote',
       record: quote,
