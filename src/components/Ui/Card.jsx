@@ -1,15 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
-import AppText from './AppText';
+import SectionHeading from './SectionHeading';
 
 /** A white card whose children are spaced apart: a group of fields, or free content. */
 const Card = ({ title, style, children }) => (
   <View style={[styles.card, style]}>
-    {title ? (
-      <AppText role="heading" aria-level={2} variant="section">
-        {title}
-      </AppText>
-    ) : null}
+    {title ? <SectionHeading>{title}</SectionHeading> : null}
     {children}
   </View>
 );

@@ -1,22 +1,15 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
-import AppText from './AppText';
 import Button from './Button';
+import SectionHeading from './SectionHeading';
 
 /** A white card of divided rows. `link`, `{label, onPress}`, ends it. */
 const Panel = ({ title, accessory, link, children }) => (
   <View style={styles.panel}>
     {title ? (
       <View style={styles.header}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="section"
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <SectionHeading style={styles.title}>{title}</SectionHeading>
         {accessory}
       </View>
     ) : null}

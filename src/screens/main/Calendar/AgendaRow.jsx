@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/Ui/AppText';
 import Button from '../../../components/Ui/Button';
 import Panel from '../../../components/Ui/Panel';
+import SectionHeading from '../../../components/Ui/SectionHeading';
 import BookingRequestRow from '../Bookings/BookingRequestRow';
 import JobRow from '../Jobs/JobRow';
 
@@ -12,14 +13,7 @@ const AgendaRow = ({ row, onAddJob }) => {
     case 'heading':
       return (
         <View style={styles.heading}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="section"
-            style={styles.title}
-          >
-            {row.title}
-          </AppText>
+          <SectionHeading style={styles.title}>{row.title}</SectionHeading>
           {row.isEmpty && <AppText variant="secondary">No jobs</AppText>}
         </View>
       );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/Ui/AppText';
 import Button from '../../../components/Ui/Button';
 import Chips from '../../../components/Ui/Chips';
+import SectionHeading from '../../../components/Ui/SectionHeading';
 
 const COLLECTION_OPTIONS = [
   { value: 'notes', label: 'Notes' },
@@ -21,9 +22,7 @@ const TimelineHeader = ({ contactId, timeline, collection, onFilter }) => {
   return (
     <View>
       <View style={styles.titleRow}>
-        <AppText role="heading" aria-level={2} variant="section">
-          History
-        </AppText>
+        <SectionHeading>History</SectionHeading>
         <Button
           label="Log a past job"
           variant="link"
