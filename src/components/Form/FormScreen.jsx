@@ -1,7 +1,7 @@
-import Button from '../Ui/Button';
 import Screen from '../Ui/Screen';
 import DraftNotice from './DraftNotice';
 import FormError from './FormError';
+import SubmitButton from './SubmitButton';
 
 /** A Screen for a `useForm` form. `buttons` replaces the submit button. */
 const FormScreen = ({
@@ -15,13 +15,7 @@ const FormScreen = ({
     footer={
       <>
         <FormError form={form} />
-        {buttons ?? (
-          <Button
-            label={submitLabel}
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        )}
+        {buttons ?? <SubmitButton form={form} label={submitLabel} />}
       </>
     }
     {...screenProps}

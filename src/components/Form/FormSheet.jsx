@@ -3,6 +3,7 @@ import Button from '../Ui/Button';
 import ButtonRow from '../Ui/ButtonRow';
 import DraftNotice from './DraftNotice';
 import FormError from './FormError';
+import SubmitButton from './SubmitButton';
 
 /** A Sheet for a `useForm` form, with Cancel and Save. */
 const FormSheet = ({
@@ -20,11 +21,7 @@ const FormSheet = ({
         <FormError form={form} />
         <ButtonRow>
           <Button label="Cancel" variant="outline" onPress={onClose} />
-          <Button
-            label={submitLabel}
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitButton form={form} label={submitLabel} />
         </ButtonRow>
       </>
     }

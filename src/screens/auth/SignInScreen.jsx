@@ -5,6 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import * as yup from 'yup';
 import { emailField } from '../../../functions/domain/fields';
 import logo from '../../assets/logo.png';
+import SubmitButton from '../../components/Form/SubmitButton';
 import TextField from '../../components/Form/TextField';
 import AppText from '../../components/Ui/AppText';
 import Banner from '../../components/Ui/Banner';
@@ -74,12 +75,7 @@ const SignInScreen = ({ navigation }) => {
         }
       />
       {form.status ? <Banner tone="red" text={form.status} /> : null}
-      <Button
-        label="Sign in"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-        style={styles.submit}
-      />
+      <SubmitButton form={form} label="Sign in" style={styles.submit} />
       <View>
         <Button
           label="Forgot password?"

@@ -2,8 +2,8 @@ import { convertQueryToFields } from '../../../../functions/domain/contacts/capt
 import { contactSchema } from '../../../../functions/domain/contacts/schema';
 import DraftNotice from '../../../components/Form/DraftNotice';
 import FormError from '../../../components/Form/FormError';
+import SubmitButton from '../../../components/Form/SubmitButton';
 import TextField from '../../../components/Form/TextField';
-import Button from '../../../components/Ui/Button';
 import { useForm } from '../../../hooks/useForm';
 import { useCreateContact } from '../../../services/api/contactsApi';
 
@@ -35,11 +35,7 @@ const NewContactForm = ({ query, onCreate }) => {
       <TextField form={form} name="phone" label="Phone" kind="phone" />
       <TextField form={form} name="email" label="Email" kind="email" />
       <FormError form={form} />
-      <Button
-        label="Save"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label="Save" />
     </>
   );
 };
