@@ -11,11 +11,9 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
-import { useState } from 'react';
 import { formatCount } from '../../../../functions/domain/text';
-import ConfirmDialog from '../../../components/Modal/ConfirmDialog';
+import ConfirmButton from '../../../components/Modal/ConfirmButton';
 import Avatar from '../../../components/Ui/Avatar';
-import Button from '../../../components/Ui/Button';
 import Panel from '../../../components/Ui/Panel';
 import Row from '../../../components/Ui/Row';
 import Screen from '../../../components/Ui/Screen';
@@ -69,7 +67,6 @@ const MoreScreen = ({ navigation }) => {
   const unsentCount = useSyncStatus(
     status => status.pendingCount + status.parkedCount,
   );
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
     <Screen title="More" subtitle={account.email}>
@@ -86,22 +83,15 @@ const MoreScreen = ({ navigation }) => {
           ))}
         </Panel>
       ))}
-      <Button
+      <ConfirmButton
         label="Sign out"
         icon={LogOut}
         variant="outline"
-        onPress={() => setIsSigningOut(true)}
+        title="Sign out?"
+        message={describeSignOut(unsentCount)}
+        confirmLabel="Sign out"
+        onConfirm={signOut.mutateAsync}
       />
-      {isSigningOut && (
-        <ConfirmDialog
-          icon={LogOut}
-          title="Sign out?"
-          message={describeSignOut(unsentCount)}
-          confirmLabel="Sign out"
-          onConfirm={signOut.mutateAsync}
-          onClose={() => setIsSigningOut(false)}
-        />
-      )}
     </Screen>
   );
 };
