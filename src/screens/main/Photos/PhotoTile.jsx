@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import Badge from '../../../components/Ui/Badge';
-import MediaImage from '../../../components/Ui/MediaImage';
+import { StyleSheet } from 'react-native';
+import BadgedImage from '../../../components/Ui/BadgedImage';
 import Touchable from '../../../components/Ui/Touchable';
 import { useUploadStatus } from '../../../services/api/mediaApi';
 
@@ -13,19 +12,18 @@ const PhotoTile = ({ mediaKey, label, onPress }) => {
   const badge = BADGES[useUploadStatus([mediaKey])];
   return (
     <Touchable onPress={onPress}>
-      <MediaImage mediaKey={mediaKey} label={label} style={styles.image} />
-      {badge ? (
-        <View style={styles.badge}>
-          <Badge {...badge} />
-        </View>
-      ) : null}
+      <BadgedImage
+        mediaKey={mediaKey}
+        label={label}
+        badge={badge}
+        style={styles.image}
+      />
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
   image: { width: '100%', aspectRatio: 1 },
-  badge: { position: 'absolute', bottom: 4, left: 4 },
 });
 
 export default PhotoTile;
