@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Merge from 'lucide-react-native/icons/merge';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import Button from '../../../components/Ui/Button';
 import ButtonRow from '../../../components/Ui/ButtonRow';
@@ -49,7 +49,7 @@ const ContactRemovalActions = ({ contact }) => {
         />
         <Button
           label="Delete"
-          icon={Trash}
+          icon={Trash2}
           variant="dangerTinted"
           onPress={() => setOpenModal('delete')}
         />

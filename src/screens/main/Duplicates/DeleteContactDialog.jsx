@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { formatCount } from '../../../../functions/domain/text';
 import ConfirmDialog from '../../../components/Modal/ConfirmDialog';
 import {
@@ -54,7 +54,7 @@ const DeleteContactDialog = ({ contact, onArchive, onClose }) => {
   return (
     <ConfirmDialog
       isDestructive
-      icon={Trash}
+      icon={Trash2}
       title={`Delete ${contact.name}?`}
       message={describeDeletion(
         isFilled ? describeHistory(counts) : UNCOUNTED_HISTORY,

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { noteSchema } from '../../../../functions/domain/contacts/schema';
 import { getUserMessage } from '../../../../functions/domain/errors';
 import FormSheet from '../../../components/Form/FormSheet';
@@ -70,7 +70,7 @@ const NoteSheet = ({ contactId, note, onSaved = showSavedToast, onClose }) => {
       {note ? (
         <Button
           label="Delete note"
-          icon={Trash}
+          icon={Trash2}
           variant="dangerTinted"
           isBusy={isDeleting}
           onPress={handleDelete}

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import ConfirmDialog from '../../../components/Modal/ConfirmDialog';
 import AppText from '../../../components/Ui/AppText';
@@ -76,7 +76,7 @@ const NeedsAttentionScreen = () => {
       />
       {discardedEditId ? (
         <ConfirmDialog
-          icon={Trash}
+          icon={Trash2}
           title="Discard this change?"
           message="What you typed for it will be gone."
           confirmLabel="Discard"
