@@ -15,7 +15,7 @@ import { useCommand, useSaveChanges } from './recordMutations';
 import { useRecordPages, useRecordQuery } from './recordQueries';
 
 /** `published` is true, false, or null for all. */
-export const useBroadcastList = published =>
+export const useBroadcastPages = published =>
   useRecordPages({
     name: 'broadcasts',
     params: published,
@@ -24,7 +24,7 @@ export const useBroadcastList = published =>
       published === null || broadcast.published === published,
   });
 
-export const useCompletedJobList = () =>
+export const useCompletedJobPages = () =>
   useRecordPages({
     name: 'completedJobs',
     collection: 'jobs',

@@ -8,23 +8,21 @@ import { useDeleteWithImage, useDiscardImage } from './mediaApi';
 import { useSaveChanges } from './recordMutations';
 import { useRecord, useRecordPages } from './recordQueries';
 
-const COLLECTION = 'qualifications';
-
 export const useQualificationPages = () =>
-  useRecordPages({ name: 'qualificationPages', collection: COLLECTION });
+  useRecordPages({ name: 'qualifications', collection: 'qualifications' });
 
-export const useQualification = id => useRecord(COLLECTION, id);
+export const useQualification = id => useRecord('qualifications', id);
 
 /** Any change returns a qualification to pending; saving it unchanged does not. */
 const buildSaveChanges = (qualification, values, baseValues) => {
   if (!qualification) {
-    return [buildCreateChange(COLLECTION, createId(), values)];
+    return [buildCreateChange('qualifications', createId(), values)];
   }
   const baseRecord = { ...qualification, ...baseValues };
   const fields = { ...values, status: 'pending' };
   return dequal(values, baseValues)
     ? []
-    : [buildUpdateChange(COLLECTION, baseRecord, fields)];
+    : [buildUpdateChange('qualifications', baseRecord, fields)];
 };
 
 /** Returns `async (values, baseValues)`. A null `qualification` adds one. */
@@ -42,4 +40,8 @@ export const useSaveQualification = qualification => {
 };
 
 export const useDeleteQualification = qualification =>
-  useDeleteWithImage(COLLECTION, qualification, qualification.documentKey);
+  useDeleteWithImage(
+    'qualifications',
+    qualification,
+    qualification.documentKey,
+  );

@@ -7,7 +7,7 @@ import { useCommand } from './recordMutations';
 import { useRecord, useRecordPages, useRecordQuery } from './recordQueries';
 
 export const useReviewPages = () =>
-  useRecordPages({ name: 'reviewPages', collection: 'reviews' });
+  useRecordPages({ name: 'reviews', collection: 'reviews' });
 
 /** `data` is `{visibleCount, ratingSum, hiddenCount}`. */
 export const useReviewSummary = () =>

@@ -2,7 +2,7 @@ import { useCommand, useSignedOutCommand } from './recordMutations';
 import { useRecordPages } from './recordQueries';
 
 /** The chat thread, newest first. */
-export const useSupportMessages = () =>
+export const useSupportMessagePages = () =>
   useRecordPages({ name: 'supportMessages', collection: 'supportMessages' });
 
 export const useSendSupportMessage = () => useCommand('sendSupportMessage');

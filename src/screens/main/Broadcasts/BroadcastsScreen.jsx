@@ -6,7 +6,7 @@ import Button from '../../../components/Ui/Button';
 import Chips from '../../../components/Ui/Chips';
 import PagedList from '../../../components/Ui/PagedList';
 import Screen from '../../../components/Ui/Screen';
-import { useBroadcastList } from '../../../services/api/broadcastsApi';
+import { useBroadcastPages } from '../../../services/api/broadcastsApi';
 import { useBusinessPage } from '../../../services/api/webPageApi';
 import BroadcastRow from './BroadcastRow';
 
@@ -18,7 +18,7 @@ const FILTERS = [
 
 const BroadcastsScreen = ({ navigation }) => {
   const [published, setPublished] = useState(null);
-  const list = useBroadcastList(published);
+  const list = useBroadcastPages(published);
   const { data: page } = useBusinessPage();
   const hasHiddenPosts =
     page?.published === false && list.rows.some(row => row.published);

@@ -6,7 +6,7 @@ import Row from '../../../components/Ui/Row';
 import Screen from '../../../components/Ui/Screen';
 import {
   useBroadcastSource,
-  useCompletedJobList,
+  useCompletedJobPages,
 } from '../../../services/api/broadcastsApi';
 import { useAccount } from '../../../context/AccountContext';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -34,7 +34,7 @@ const CompletedJobRow = ({ job, onPress }) => {
 };
 
 const NewBroadcastScreen = ({ navigation }) => {
-  const list = useCompletedJobList();
+  const list = useCompletedJobPages();
   return (
     <Screen
       title="New broadcast"

@@ -7,7 +7,7 @@ import Screen from '../../../components/Ui/Screen';
 import { useForm } from '../../../hooks/useForm';
 import {
   useSendSupportMessage,
-  useSupportMessages,
+  useSupportMessagePages,
 } from '../../../services/api/supportApi';
 import ChatBubble from './ChatBubble';
 
@@ -17,7 +17,7 @@ const FOLLOW_LATEST_MESSAGE = {
 };
 
 const ChatScreen = () => {
-  const { rows, hasMore, loadMore, ...loadState } = useSupportMessages();
+  const { rows, hasMore, loadMore, ...loadState } = useSupportMessagePages();
   const oldestFirst = useMemo(() => [...rows].reverse(), [rows]);
   const sendMessage = useSendSupportMessage();
   const form = useForm({
