@@ -11,7 +11,7 @@ import {
 import {
   convertNetworkError,
   createOfflineError,
-  limitDuration,
+  applyTimeout,
 } from './network';
 
 const WRONG_CREDENTIALS_MESSAGE = 'Email or password is incorrect';
@@ -33,7 +33,7 @@ const convertAuthError = error =>
 /** Returns the user's uid. */
 export const signInUser = async ({ auth }, email, password) => {
   try {
-    const { user } = await limitDuration(
+    const { user } = await applyTimeout(
       signInWithEmailAndPassword(auth, email, password),
     );
     return user.uid;
@@ -47,7 +47,7 @@ export const signOutUser = ({ auth }) => signOut(auth);
 /** Succeeds for an unknown `email` too, so that it reveals no account. */
 export const sendPasswordReset = async ({ auth }, email) => {
   try {
-    await limitDuration(sendPasswordResetEmail(auth, email));
+    await applyTimeout(sendPasswordResetEmail(auth, email));
   } catch (error) {
     if (error.code !== 'auth/user-not-found') {
       throw convertAuthError(error);
@@ -62,8 +62,8 @@ export const watchUserId = ({ auth }, listener) =>
 /** Auth has no user until it has loaded, which needs the network or its timeout. */
 export const getIdToken = async ({ auth }) => {
   try {
-    await limitDuration(auth.authStateReady());
-    return await limitDuration(auth.currentUser.getIdToken());
+    await applyTimeout(auth.authStateReady());
+    return await applyTimeout(auth.currentUser.getIdToken());
   } catch (error) {
     throw createOfflineError(error);
   }

@@ -10,8 +10,8 @@ const NETWORK_ERROR_CODES = [
   'deadline-exceeded',
 ];
 
-/** A weak signal makes requests hang rather than fail, so each one gets a timeout. */
-export const limitDuration = (promise, milliseconds = REQUEST_TIMEOUT_MS) =>
+/** A poor connection makes requests hang rather than fail, so each one gets a timeout. */
+export const applyTimeout = (promise, milliseconds = REQUEST_TIMEOUT_MS) =>
   pTimeout(promise, { milliseconds });
 
 export const createOfflineError = cause =>

@@ -12,7 +12,7 @@ import {
   where,
 } from 'firebase/firestore/lite';
 import { callCommand } from './commands';
-import { limitDuration } from './network';
+import { applyTimeout } from './network';
 import { watchDocument } from './watchDocument';
 
 const PAGE_TIMEOUT_MS = 60000;
@@ -23,7 +23,7 @@ export const createRemote = (firebase, accountId) => {
   const { firestore } = firebase;
   const headReference = doc(firestore, 'syncHeads', accountId);
   const readData = async snapshotPromise =>
-    (await limitDuration(snapshotPromise)).data() ?? null;
+    (await applyTimeout(snapshotPromise)).data() ?? null;
 
   const wrapTransaction = transaction => ({
     readHead: () => readData(transaction.get(headReference)),
@@ -64,13 +64,13 @@ export const createRemote = (firebase, accountId) => {
         ...(cursor ? [startAfter(cursor[field], cursor.id)] : []),
         limit(count),
       );
-      const { docs } = await limitDuration(getDocs(pageQuery), PAGE_TIMEOUT_MS);
+      const { docs } = await applyTimeout(getDocs(pageQuery), PAGE_TIMEOUT_MS);
       return docs.map(snapshot => ({ ...snapshot.data(), id: snapshot.id }));
     },
 
     /** Makes one attempt; the caller decides whether a failure is worth another. */
     runTransaction: callback =>
-      limitDuration(
+      applyTimeout(
         runTransaction(
           firestore,
           transaction => callback(wrapTransaction(transaction)),
