@@ -1,31 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
+import { HISTORY_COLLECTIONS } from '../../../functions/domain/contacts/history';
 import { MAX_ITEMS } from '../../../functions/domain/limits';
 import { buildUpdateChange } from '../../../functions/domain/sync/changes';
 import { findDuplicates } from '../../../functions/domain/transfer/findDuplicates';
 import { useAccountData } from '../../context/SessionContext';
+import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useCommand, useSaveChanges } from './recordMutations';
 import { useRecordQuery } from './recordQueries';
 import { useIsFilled } from './syncApi';
 
-const CONTACT_COLLECTIONS = [
-  'notes',
-  'jobs',
-  'quotes',
-  'invoices',
-  'webRequests',
-];
 const JOB_COLLECTIONS = ['photos', 'broadcasts', 'reviews'];
 
 /** Returns the `list` of likely duplicates that `PagedList` takes; see `findDuplicates`. */
 export const useDuplicates = () => {
   const { records } = useAccountData();
   const { data, error, isPending, refetch } = useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: queryKeys.records(['contacts'], 'duplicates'),
     queryFn: () => findDuplicates(records.listRecords('contacts')),
     enabled: useIsFilled(),
-    gcTime: 0,
-    structuralSharing: false,
   });
   return { rows: data ?? [], error, isLoading: isPending, retry: refetch };
 };
@@ -52,7 +46,7 @@ export const useHistoryCounts = contactIds =>
   useRecordQuery({
     name: 'historyCounts',
     params: contactIds,
-    collections: [...CONTACT_COLLECTIONS, ...JOB_COLLECTIONS],
+    collections: [...HISTORY_COLLECTIONS, ...JOB_COLLECTIONS],
     select: records => {
       const listChildren = (collection, field, ids) =>
         ids.flatMap(id => records.listRecordsBy(collection, field, id));
@@ -62,7 +56,7 @@ export const useHistoryCounts = contactIds =>
         ({ id }) => id,
       );
       return Object.fromEntries([
-        ...countChildren(CONTACT_COLLECTIONS, 'contactId', contactIds),
+        ...countChildren(HISTORY_COLLECTIONS, 'contactId', contactIds),
         ...countChildren(JOB_COLLECTIONS, 'jobId', jobIds),
       ]);
     },

@@ -11,3 +11,6 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+
+/** For large results computed on the device: they are neither kept when unused nor compared deeply. */
+export const UNCACHED_QUERY_OPTIONS = { gcTime: 0, structuralSharing: false };

@@ -8,12 +8,9 @@ import { useLayoutEffect, useMemo } from 'react';
 import { compareNewestFirst } from '../../../functions/domain/arrays';
 import { useAccountData } from '../../context/SessionContext';
 import { fetchPage, readLocalPage, shouldPageLocally } from '../sync/paging';
+import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { dependsOnCollections, queryKeys } from './queryKeys';
 import { useSyncStatus } from './syncApi';
-
-// The record store is the cache, and its records are immutable, so React Query
-// neither keeps unused results nor compares them deeply.
-const LOCAL_QUERY_OPTIONS = { gcTime: 0, structuralSharing: false };
 
 const acceptAll = () => true;
 
@@ -31,7 +28,7 @@ export const useRecordQuery = ({
   const { records } = useAccountData();
   const queryFn = () => select(records);
   return useQuery({
-    ...LOCAL_QUERY_OPTIONS,
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: queryKeys.records(collections, name, params),
     queryFn,
     initialData: queryFn,
@@ -73,7 +70,7 @@ export const useRecordPages = ({
   const list = { collection, filter };
   const { data, error, isPending, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
-      ...LOCAL_QUERY_OPTIONS,
+      ...UNCACHED_QUERY_OPTIONS,
       queryKey: queryKeys.records([collection], name, {
         params,
         isLocal,

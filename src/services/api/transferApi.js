@@ -16,11 +16,10 @@ import { useServices } from '../../context/ServicesContext';
 import { useAccountData } from '../../context/SessionContext';
 import { useToday } from '../../hooks/useToday';
 import { createId } from '../../utils/createId';
+import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useCommand } from './recordMutations';
 import { useRecord, useRecordQuery, useRecordsBy } from './recordQueries';
-
-const UNCACHED_QUERY_OPTIONS = { gcTime: 0, structuralSharing: false };
 
 /** A mutation of `run(variables, onProgress)` whose `progress` is a fraction, or null while none is reported. */
 const useMutationWithProgress = run => {
