@@ -29,17 +29,9 @@ import { useAccount } from '../../context/AccountContext';
 import { useToday } from '../../hooks/useToday';
 import { createId } from '../../utils/createId';
 import { useSaveChanges } from './recordMutations';
-import { useRecord, useRecordQuery, useRecordsBy } from './recordQueries';
-
-const LATEST_NOTE_COUNT = 3;
+import { useRecord, useRecordQuery } from './recordQueries';
 
 export const useJob = jobId => useRecord('jobs', jobId);
-
-/** Returns the newest unpinned notes written about the contact since `job` was created. */
-export const useLatestNotes = job =>
-  useRecordsBy('notes', 'contactId', job.contactId)
-    .data.filter(note => !note.pinned && note.createdAt >= job.createdAt)
-    .slice(0, LATEST_NOTE_COUNT);
 
 export const useTodayJobs = () => {
   const { timezone } = useAccount();

@@ -7,6 +7,8 @@ import { createId } from '../../utils/createId';
 import { useSaveChanges } from './recordMutations';
 import { useRecordsBy } from './recordQueries';
 
+const LATEST_NOTE_COUNT = 3;
+
 /** Returns the changes that add a note for each non-empty text of `bodies`. */
 export const buildNoteChanges = (contactId, bodies) =>
   bodies
@@ -18,6 +20,12 @@ export const usePinnedNotes = contactId =>
   useRecordsBy('notes', 'contactId', contactId).data.filter(
     note => note.pinned,
   );
+
+/** Returns the newest unpinned notes written about the contact since `job` was created. */
+export const useLatestNotes = job =>
+  useRecordsBy('notes', 'contactId', job.contactId)
+    .data.filter(note => !note.pinned && note.createdAt >= job.createdAt)
+    .slice(0, LATEST_NOTE_COUNT);
 
 /** Takes `{contactId, note, values}`. `note` is the record as the user saw it, or undefined for a new one. */
 export const useSaveNote = () =>

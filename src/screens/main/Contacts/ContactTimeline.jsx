@@ -71,11 +71,7 @@ const ContactTimeline = ({ ref, contactId, header, footer }) => {
         ListFooterComponentStyle={styles.footer}
       />
       {editedNote && (
-        <NoteSheet
-          contactId={contactId}
-          note={editedNote}
-          onClose={() => setEditedNote(null)}
-        />
+        <NoteSheet note={editedNote} onClose={() => setEditedNote(null)} />
       )}
     </>
   );

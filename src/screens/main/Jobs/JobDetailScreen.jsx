@@ -15,13 +15,13 @@ import JobBroadcastSection from '../Broadcasts/JobBroadcastSection';
 import ContactRow from '../Contacts/ContactRow';
 import JobBillingSection from '../Invoices/JobBillingSection';
 import DeliveryStatus from '../Messages/DeliveryStatus';
+import LatestNotes from '../Notes/LatestNotes';
 import PinnedNotes from '../Notes/PinnedNotes';
 import JobPhotosSection from '../Photos/JobPhotosSection';
 import JobReviewSection from '../Reviews/JobReviewSection';
 import CancelJobButton from './CancelJobButton';
 import JobActions from './JobActions';
 import JobLocationCard from './JobLocationCard';
-import LatestNotes from './LatestNotes';
 import JobSummaryCard from './JobSummaryCard';
 
 const JobDetailScreen = ({ navigation, route }) => {

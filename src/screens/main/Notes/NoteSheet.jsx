@@ -15,7 +15,7 @@ import { showErrorToast, showToast } from '../../../utils/toast';
 
 const showSavedToast = () => showToast('Note saved');
 
-/** Adds a note to the contact, or edits `note`. `onSaved` gets the saved values. */
+/** Adds a note to `contactId`, or edits `note`. `onSaved` gets the saved values. */
 const NoteSheet = ({ contactId, note, onSaved = showSavedToast, onClose }) => {
   const { mutateAsync: saveNote } = useSaveNote();
   const { mutateAsync: deleteNote, isPending: isDeleting } = useDeleteNote();

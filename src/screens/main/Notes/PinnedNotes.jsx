@@ -29,11 +29,7 @@ const PinnedNotes = ({ contactId }) => {
         </Panel>
       )}
       {editedNote && (
-        <NoteSheet
-          contactId={contactId}
-          note={editedNote}
-          onClose={() => setEditedNote(null)}
-        />
+        <NoteSheet note={editedNote} onClose={() => setEditedNote(null)} />
       )}
     </>
   );

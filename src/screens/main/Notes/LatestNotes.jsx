@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useLatestNotes } from '../../../services/api/jobsApi';
-import NoteRow from '../Notes/NoteRow';
-import NoteSheet from '../Notes/NoteSheet';
+import { useLatestNotes } from '../../../services/api/notesApi';
+import NoteRow from './NoteRow';
+import NoteSheet from './NoteSheet';
 
 const LatestNotes = ({ job }) => {
   const notes = useLatestNotes(job);
@@ -16,11 +16,7 @@ const LatestNotes = ({ job }) => {
         />
       ))}
       {editedNote && (
-        <NoteSheet
-          contactId={job.contactId}
-          note={editedNote}
-          onClose={() => setEditedNote(null)}
-        />
+        <NoteSheet note={editedNote} onClose={() => setEditedNote(null)} />
       )}
     </>
   );
