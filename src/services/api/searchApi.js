@@ -69,7 +69,6 @@ export const useContactSearch = ({
     name: 'contacts',
     params: filterParams,
     collection: 'contacts',
-    order: 'name',
     filter,
   });
   const { data: results } = useRecordQuery({

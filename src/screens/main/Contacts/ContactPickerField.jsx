@@ -57,8 +57,8 @@ const ContactPickerSheet = ({ onSelect, onClose }) => {
   );
 };
 
-/** The value is a contact id. `onChange(contactId)` runs after the value is set. */
-const ContactPickerField = ({ form, name, label, onChange }) => {
+/** The value is a contact id. */
+const ContactPickerField = ({ form, name, label }) => {
   const { value, error, setValue } = getFieldState(form, name);
   const { data: contact } = useContact(value);
   const [isOpen, setIsOpen] = useState(false);
@@ -66,7 +66,6 @@ const ContactPickerField = ({ form, name, label, onChange }) => {
   const handleSelect = contactId => {
     setIsOpen(false);
     setValue(contactId);
-    onChange?.(contactId);
   };
 
   return (
