@@ -1,4 +1,4 @@
-import { extractNumber, getDigits } from '../phones.js';
+import { extractNumber, formatPhone, getDigits } from '../phones.js';
 import { foldText } from '../text.js';
 
 const listDetails = (primary, others) =>
@@ -47,3 +47,6 @@ export const listMatchKeys = contact =>
       ...listEmails(contact).map(({ value }) => getEmailKey(value)),
     ]),
   ].filter(Boolean);
+
+export const formatPhoneOrEmail = ({ phone, email }) =>
+  formatPhone(phone) || email;

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { formatPhone } from '../../../../functions/domain/phones';
+import { formatPhoneOrEmail } from '../../../../functions/domain/contacts/details';
 import AppText from '../../../components/Ui/AppText';
 import Avatar from '../../../components/Ui/Avatar';
 import Badge from '../../../components/Ui/Badge';
@@ -31,7 +31,7 @@ const ContactCard = ({ contact, excerpt, hasCallButton, onSelect }) => {
       </WrappingRow>
       <AppText variant="secondary" numberOfLines={1}>
         {joinDetails(
-          formatPhone(contact.phone) || contact.email,
+          formatPhoneOrEmail(contact),
           contact.company || contact.town,
         )}
       </AppText>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { formatPhone } from '../../../../functions/domain/phones';
+import { formatPhoneOrEmail } from '../../../../functions/domain/contacts/details';
 import Avatar from '../../../components/Ui/Avatar';
 import IconButton from '../../../components/Ui/IconButton';
 import Row from '../../../components/Ui/Row';
@@ -20,7 +20,7 @@ const ContactRow = ({ contactId }) => {
     <Row
       leading={<Avatar name={contact.name} />}
       title={contact.name}
-      subtitle={formatPhone(contact.phone) || contact.email}
+      subtitle={formatPhoneOrEmail(contact)}
       onPress={() => navigation.navigate('ContactDetail', { contactId })}
       action={
         <>

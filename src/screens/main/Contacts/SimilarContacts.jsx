@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { getAddedDetailFields } from '../../../../functions/domain/contacts/capture';
+import { formatPhoneOrEmail } from '../../../../functions/domain/contacts/details';
 import { getUserMessage } from '../../../../functions/domain/errors';
 import { parseInput } from '../../../../functions/domain/fields';
-import { formatPhone } from '../../../../functions/domain/phones';
 import AppText from '../../../components/Ui/AppText';
 import Button from '../../../components/Ui/Button';
 import Row from '../../../components/Ui/Row';
@@ -59,7 +59,7 @@ const SimilarContacts = ({ form }) => {
             <Row
               title={contact.name}
               subtitle={joinDetails(
-                formatPhone(contact.phone) || contact.email,
+                formatPhoneOrEmail(contact),
                 contact.town,
                 contact.archived && 'Archived',
               )}
