@@ -53,7 +53,7 @@ export const useSendDocument = kind => {
     const { messageId } = await command.mutateAsync({ [idField]: id, channel });
     const message = records.getRecord('messages', messageId);
     if (message?.status === 'manual') {
-      await sendManualText(message);
+      await sendManualText.mutateAsync(message);
     } else {
       showToast(`${label} is on its way`);
     }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { UserError } from '../../../functions/domain/errors';
 import { useContactLinks } from '../../hooks/useContactLinks';
 import { showErrorToast } from '../../utils/toast';
@@ -17,19 +18,21 @@ export const useManualTexts = () =>
   useRecordsBy('messages', 'status', 'manual');
 
 /**
- * Returns `async (message)`, which opens the phone's Messages with the text and records it
+ * Takes a message, opens the phone's Messages with the text and records it
  * as sent. A failure is shown as a toast and leaves the message waiting.
  */
 export const useSendManualText = () => {
   const { sendText } = useContactLinks();
   const { mutateAsync } = useCommand('resolveManualMessage');
-  return async ({ id, to, manualText }) => {
-    if (await sendText(to, manualText)) {
-      await mutateAsync({ messageId: id, status: 'sent' }).catch(() =>
-        showErrorToast(new UserError(UNRECORDED_TEXT_MESSAGE)),
-      );
-    }
-  };
+  return useMutation({
+    mutationFn: async ({ id, to, manualText }) => {
+      if (await sendText(to, manualText)) {
+        await mutateAsync({ messageId: id, status: 'sent' }).catch(() =>
+          showErrorToast(new UserError(UNRECORDED_TEXT_MESSAGE)),
+        );
+      }
+    },
+  });
 };
 
 /** Returns `async (message)`, which closes a waiting text without sending it. */
