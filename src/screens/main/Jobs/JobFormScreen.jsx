@@ -83,7 +83,7 @@ const NewJobForm = ({
   const { data: initialContact } = useContact(contactId);
   const { data: suggestedTime } = useSuggestedTime(date ?? today);
   const form = useForm({
-    draftKey: `job/${isPast ? 'past' : 'new'}/${repeatJobId ?? contactId}`,
+    draftKey: `job:${isPast ? 'past' : 'new'}:${repeatJobId ?? contactId}`,
     initialValues: {
       contactId: repeatedJob?.contactId ?? contactId,
       title: repeatedJob?.title ?? '',
@@ -132,7 +132,7 @@ const EditJobForm = ({ navigation, job }) => {
   const updateJob = useUpdateJob(job);
   const { data: contact } = useContact(job.contactId);
   const form = useForm({
-    draftKey: `job/${job.id}`,
+    draftKey: `job:${job.id}`,
     initialValues: useMemo(
       () => convertJobToValues(job, timezone),
       [job, timezone],
