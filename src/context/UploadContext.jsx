@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import { UploadQueue } from '../services/media/UploadQueue';
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
 
@@ -22,17 +22,15 @@ export const UploadProvider = ({ children }) => {
   );
 
   useEffect(() => {
-    const unsubscribe = connectivity.subscribe(isOnline =>
+    const unsubscribeFromConnectivity = connectivity.subscribe(isOnline =>
       queue.setOnline(isOnline),
     );
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        queue.retryFailed();
-      }
-    });
+    const unsubscribeFromForeground = subscribeToForeground(() =>
+      queue.retryFailed(),
+    );
     return () => {
-      unsubscribe();
-      subscription.remove();
+      unsubscribeFromConnectivity();
+      unsubscribeFromForeground();
       queue.setOnline(false);
       if (session.state.status === 'signedOut') {
         queue.clearCache();

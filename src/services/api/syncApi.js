@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountData } from '../../context/SessionContext';
+import { subscribeToForeground } from '../../utils/subscribeToForeground';
 import { describeEdit } from '../sync/describeEdit';
 
 const selectAll = status => status;
@@ -26,14 +26,7 @@ export const useSyncTriggers = () => {
     [connectivity, engine],
   );
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        engine.synchronize();
-      }
-    });
-    return () => subscription.remove();
-  }, [engine]);
+  useEffect(() => subscribeToForeground(() => engine.synchronize()), [engine]);
 };
 
 /** Returns the parked edits as `{id, title, text, reason}`. */
