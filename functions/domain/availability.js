@@ -2,17 +2,6 @@
 // and the slot length and buffer apply to every day.
 import * as yup from 'yup';
 
-export const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
-export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-export const MINUTES_PER_DAY = 24 * 60;
 export const MAX_BUFFER_MIN = 240;
 const MIN_SLOT_MIN = 30;
 const MAX_SLOT_MIN = 240;

@@ -6,8 +6,22 @@ import { DateTime, IANAZone } from 'luxon';
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_PER_DAY = 24 * 60;
+export const DAYS_PER_WEEK = 7;
 
-const INVOICE_TERM_DAYS = 14;
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+export const INVOICE_TERM_DAYS = 14;
+
 const LOCALE = 'en-US';
 
 const parseInstant = (instant, timezone) =>
@@ -70,3 +84,12 @@ export const formatDateTime = (instant, timezone) =>
 /** Returns "9:30 AM" for 570. */
 export const formatMinuteOfDay = minuteOfDay =>
   formatTime(minuteOfDay * MINUTE_MS, 'utc');
+
+export const listDates = (firstDate, dayCount) =>
+  Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+
+/** Returns the range from the start of `firstDate` to the end of `lastDate`. */
+export const getDateRange = (firstDate, lastDate, timezone) => ({
+  start: getInstant(firstDate, 0, timezone),
+  end: getInstant(addDays(lastDate, 1), 0, timezone),
+});

@@ -1,13 +1,13 @@
 import {
   DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
   formatInstant,
+  getDateRange,
   getInstant,
   getMinuteOfDay,
   getWeekday,
+  HOUR_MS,
+  MINUTE_MS,
 } from './dates.js';
-import { getDateRange } from './jobs/agenda.js';
 import { isBlockingJob } from './jobs/status.js';
 import { overlapsRange } from './jobs/times.js';
 

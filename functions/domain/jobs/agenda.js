@@ -1,21 +1,17 @@
-import { addDays, getInstant, getWeekday } from '../dates.js';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDateRange,
+  getInstant,
+  getWeekday,
+  listDates,
+} from '../dates.js';
 import { isBlockingJob } from './status.js';
 import { compareByStart, overlapsRange } from './times.js';
-
-export const DAYS_PER_WEEK = 7;
-
-export const listDates = (firstDate, dayCount) =>
-  Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
 
 /** Returns the dates from Sunday to Saturday of the week that contains `date`. */
 export const listWeekDates = date =>
   listDates(addDays(date, -getWeekday(date)), DAYS_PER_WEEK);
-
-/** Returns the range from the start of `firstDate` to the end of `lastDate`. */
-export const getDateRange = (firstDate, lastDate, timezone) => ({
-  start: getInstant(firstDate, 0, timezone),
-  end: getInstant(addDays(lastDate, 1), 0, timezone),
-});
 
 /**
  * Returns `{date, jobs}` for each of the consecutive `dates`, without cancelled jobs.

@@ -1,4 +1,5 @@
 import { isLiveInvoice } from '../billing/invoices.js';
+import { INVOICE_TERM_DAYS } from '../dates.js';
 import { getDefaultChannel } from '../messages.js';
 import { formatMoney } from '../money.js';
 import { formatPhone } from '../phones.js';
@@ -7,7 +8,7 @@ const offerStep = (label, detail) => ({ isOffered: true, label, detail });
 const skipStep = (label, detail) => ({ isOffered: false, label, detail });
 
 /** Returns "by email to name@example.com", or null when no channel reaches `contact`. */
-const describeDelivery = contact => {
+const describeChannel = contact => {
   const channel = contact && getDefaultChannel(contact);
   if (!channel) {
     return null;
@@ -36,7 +37,7 @@ const planInvoice = ({ job, account, contact, quote, invoices }) => {
       'The quote is still downloading to this phone.',
     );
   }
-  const delivery = describeDelivery(contact);
+  const delivery = describeChannel(contact);
   if (!quote || !delivery) {
     const reason = quote ? 'no email or phone to send to' : 'no quote';
     return offerStep(
@@ -46,7 +47,7 @@ const planInvoice = ({ job, account, contact, quote, invoices }) => {
   }
   return offerStep(
     'Send the invoice',
-    `${formatMoney(quote.totalCents)}, due in 14 days, ${delivery}`,
+    `${formatMoney(quote.totalCents)}, due in ${INVOICE_TERM_DAYS} days, ${delivery}`,
   );
 };
 
@@ -63,7 +64,7 @@ const planReviewRequest = ({ account, contact, reviewRequest }) => {
       'Automatic review requests are off in Settings.',
     );
   }
-  const delivery = describeDelivery(contact);
+  const delivery = describeChannel(contact);
   return delivery
     ? offerStep('Ask for a review', `In 2 hours, ${delivery}`)
     : skipStep('No review request', 'There is no email or phone to send to.');

@@ -2,10 +2,16 @@
 // A null `startDate` means that the job needs scheduling.
 import * as yup from 'yup';
 import { listAddresses } from '../contacts/details.js';
-import { HOUR_MS, getInstant, getLocalDate, getMinuteOfDay } from '../dates.js';
+import {
+  getDateRange,
+  getInstant,
+  getLocalDate,
+  getMinuteOfDay,
+  HOUR_MS,
+} from '../dates.js';
 import { createTextField, dateField } from '../fields.js';
 import { MAX_LENGTH } from '../limits.js';
-import { getDateRange, listOverlappingJobs } from './agenda.js';
+import { listOverlappingJobs } from './agenda.js';
 import { overlapsRange } from './times.js';
 
 const DEFAULT_START_MIN = 9 * 60;

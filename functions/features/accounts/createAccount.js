@@ -1,12 +1,12 @@
 import * as yup from 'yup';
 import { runAccountTransaction } from '../../db/accountTransaction.js';
 import { businessNameField, timezoneField } from '../../domain/accounts.js';
+import { WEEKDAY_NAMES } from '../../domain/dates.js';
 import { emailField, parseInput } from '../../domain/fields.js';
 import { MAX_SLUG_LENGTH, isAllowedSlug } from '../../domain/slugs.js';
 import { buildSlug } from '../../domain/text.js';
 
 const MAX_SLUG_SUFFIX_LENGTH = 6;
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 const newAccountSchema = yup.object({
   email: emailField.lowercase().required('Add an email'),
@@ -40,7 +40,7 @@ const createAccountRecords = async (transaction, fields) => {
   transaction.createRecord('accounts', accountId, fields);
   transaction.createRecord('businessPages', accountId, { slug });
   transaction.createRecord('slugs', slug, {});
-  for (const weekday of WEEKDAYS) {
+  for (const weekday of WEEKDAY_NAMES.keys()) {
     transaction.createRecord('availability', `${accountId}_${weekday}`, {
       weekday,
       closed: true,

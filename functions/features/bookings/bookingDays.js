@@ -1,6 +1,5 @@
 import { MAX_BUFFER_MIN } from '../../domain/availability.js';
-import { getLocalDate } from '../../domain/dates.js';
-import { getDateRange, listDates } from '../../domain/jobs/agenda.js';
+import { getDateRange, getLocalDate, listDates } from '../../domain/dates.js';
 import { addBuffer, listOpenRanges } from '../../domain/slots.js';
 import { queryOverlappingJobs } from './queryJobs.js';
 

@@ -1,12 +1,11 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { getInstant } from '../../domain/dates.js';
+import { getInstant, MINUTES_PER_DAY } from '../../domain/dates.js';
 import { buildJpegPath } from '../../domain/media.js';
 import { readSummaries, readVerifiedQualifications } from './queries.js';
 
 const MAX_ENTRIES_PER_FILE = 50000;
 const POSTS_PER_PART = 1000;
 const ID_PREFIX_LENGTH = 4;
-const END_OF_DAY_MINUTE = 24 * 60;
 
 const PUBLIC_PAGE_FIELDS = [
   'phone',
@@ -101,7 +100,7 @@ const listFixedEntries = async (locals, summaries, now) => {
   const qualificationTimes = qualifications.flatMap(
     ({ updatedAt, expiresOn }) => [
       updatedAt,
-      expiresOn && getInstant(expiresOn, END_OF_DAY_MINUTE, account.timezone),
+      expiresOn && getInstant(expiresOn, MINUTES_PER_DAY, account.timezone),
     ],
   );
   const buildEntry = (path, ...contentTimes) => ({

@@ -1,9 +1,9 @@
 import {
+  formatMinuteOfDay,
   MINUTES_PER_DAY,
-  WEEKDAYS_FROM_MONDAY,
   WEEKDAY_NAMES,
-} from '../../domain/availability.js';
-import { formatMinuteOfDay } from '../../domain/dates.js';
+  WEEKDAYS_FROM_MONDAY,
+} from '../../domain/dates.js';
 
 const formatHours = ({ closed, startMin, endMin }) => {
   if (closed) {

@@ -2,7 +2,7 @@ import {
   availabilitySchema,
   convertRowsToValues,
 } from '../../../../functions/domain/availability';
-import { DAYS_PER_WEEK } from '../../../../functions/domain/jobs/agenda';
+import { DAYS_PER_WEEK } from '../../../../functions/domain/dates';
 import FormScreen from '../../../components/Form/FormScreen';
 import TextField from '../../../components/Form/TextField';
 import Banner from '../../../components/Ui/Banner';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { MINUTES_PER_DAY } from '../../../../functions/domain/availability';
+import { MINUTES_PER_DAY } from '../../../../functions/domain/dates';
 import DateTimeField from '../../../components/Form/DateTimeField';
 import ButtonRow from '../../../components/Ui/ButtonRow';
 import SwitchRow from '../../../components/Ui/SwitchRow';

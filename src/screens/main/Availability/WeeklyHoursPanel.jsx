@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 import {
-  WEEKDAYS_FROM_MONDAY,
   WEEKDAY_NAMES,
-} from '../../../../functions/domain/availability';
+  WEEKDAYS_FROM_MONDAY,
+} from '../../../../functions/domain/dates';
 import Button from '../../../components/Ui/Button';
 import Panel from '../../../components/Ui/Panel';
 import DayHoursRow from './DayHoursRow';

@@ -3,8 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addDays, formatDate } from '../../../../functions/domain/dates';
-import { DAYS_PER_WEEK } from '../../../../functions/domain/jobs/agenda';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  formatDate,
+} from '../../../../functions/domain/dates';
 import Button from '../../../components/Ui/Button';
 import IconButton from '../../../components/Ui/IconButton';
 import { useServices } from '../../../context/ServicesContext';

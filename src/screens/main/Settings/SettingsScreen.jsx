@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { INVOICE_TERM_DAYS } from '../../../../functions/domain/dates';
 import AppText from '../../../components/Ui/AppText';
 import Card from '../../../components/Ui/Card';
 import Panel from '../../../components/Ui/Panel';
@@ -47,7 +48,7 @@ const SettingsScreen = () => {
       <Card title="When you mark a job complete">
         <SwitchRow
           label="Send the invoice"
-          hint="From the job's quote, due in 14 days"
+          hint={`From the job's quote, due in ${INVOICE_TERM_DAYS} days`}
           {...getSwitchProps('autoInvoice')}
         />
         <SwitchRow
