@@ -1,35 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, getApps } from 'firebase/app';
-import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore/lite';
 import { createAccountDriver } from '../../dev/AccountDriver.js';
-import { createEmulatorServices } from '../../dev/emulatorServices.js';
+import { REOPENED_FIELDS } from '../../functions/domain/jobs/transitions.js';
 import { buildCreateChange } from '../../functions/domain/sync/changes.js';
-import { signInUser } from '../../src/services/firebase/auth.js';
-import { createRemote } from '../../src/services/firebase/remote.js';
 import { fetchPage } from '../../src/services/sync/paging.js';
+import { setUpEmulatorDevices } from '../support/emulatorDevice.js';
 import { stackContext } from '../support/stackContext.js';
-import { TestDevice } from '../support/TestDevice.js';
 
 const CONTACT = { name: 'Sample', phone: '3035550100' };
 
+const openDevice = setUpEmulatorDevices();
 let account;
 let contact;
 let phone;
-
-const openDevice = async () => {
-  const { firebase } = createEmulatorServices({
-    persistence: inMemoryPersistence,
-    appName: randomUUID(),
-  });
-  const accountId = await signInUser(firebase, account.email, account.password);
-  // These tests decide when each device syncs, so none listens to the head.
-  const remote = {
-    ...createRemote(firebase, accountId),
-    watchHead: () => () => {},
-  };
-  return TestDevice.open({ accountId, remote });
-};
 
 const addNote = (device, body, contactId = contact.id) =>
   device.createRecord('notes', randomUUID(), { contactId, body });
@@ -38,16 +20,11 @@ const listServerNoteBodies = async () =>
   (await account.queryRecords('notes')).map(note => note.body).sort();
 
 beforeEach(async () => {
-  setLogLevel('silent');
   account = await createAccountDriver(stackContext);
   contact = await account.createRecord('contacts', CONTACT);
-  phone = await openDevice();
+  phone = await openDevice(account);
   await phone.synchronize();
 });
-
-afterEach(() => Promise.all(getApps().map(deleteApp)));
-
-afterAll(() => stackContext.firestore.terminate());
 
 test('a queue longer than one transaction reaches another device', async () => {
   await phone.data.saveChanges(
@@ -56,13 +33,13 @@ test('a queue longer than one transaction reaches another device', async () => {
     ),
   );
   await phone.synchronize();
-  const tablet = await openDevice();
+  const tablet = await openDevice(account);
   await tablet.synchronize();
   expect(tablet.listRecords('contacts')).toHaveLength(521);
 });
 
 test('racing edits from two devices each apply once', async () => {
-  const tablet = await openDevice();
+  const tablet = await openDevice(account);
   const writeNotes = async (device, bodies) => {
     for (const body of bodies) {
       await addNote(device, body);
@@ -116,11 +93,40 @@ test('an inactive account pauses the replay and keeps the edits', async () => {
 
 test('lists page from Firestore before the first fill', async () => {
   await account.createRecords('contacts', Array(60).fill(CONTACT));
-  const { data } = await openDevice();
+  const { data } = await openDevice(account);
   data.engine.stop();
   data.engine.setOnline(true);
   const list = { collection: 'contacts', filter: () => true };
   const firstPage = await fetchPage(data, list, null);
   const secondPage = await fetchPage(data, list, firstPage.nextCursor);
   expect([firstPage.rows.length, secondPage.rows.length]).toEqual([50, 11]);
+});
+
+test('a note added and deleted offline leaves nothing, and parks nothing', async () => {
+  await addNote(phone, 'deleted');
+  await phone.deleteRecord('notes', phone.listRecords('notes')[0].id);
+  await addNote(phone, 'kept');
+  await phone.synchronize();
+  expect(await listServerNoteBodies()).toEqual(['kept']);
+  expect(phone.data.engine.status.parkedCount).toBe(0);
+});
+
+test('the server never sees a completion that was reopened offline', async () => {
+  const job = await account.createRecord('jobs', {
+    contactId: contact.id,
+    title: 'Replace faucet',
+  });
+  await phone.synchronize();
+  const { seq } = phone.getRecord('jobs', job.id);
+  await phone.updateRecord('jobs', job.id, {
+    status: 'completed',
+    completedAt: Date.now(),
+    sendInvoice: true,
+  });
+  await phone.updateRecord('jobs', job.id, REOPENED_FIELDS);
+  await phone.synchronize();
+  expect(await account.getRecord('jobs', job.id)).toMatchObject({
+    ...REOPENED_FIELDS,
+    seq: seq + 1,
+  });
 });

@@ -5,6 +5,7 @@ import {
   buildTombstone,
 } from '../collections.js';
 import { mergeFields } from './mergeFields.js';
+import { replayMergedContactUpdate } from './replayMergedContact.js';
 import { replayNoteEdit } from './replayNote.js';
 
 class MissingRecordError extends Error {}
@@ -72,25 +73,50 @@ const prefetchDocuments = (batch, edits) => {
   return Promise.all(reads);
 };
 
+/** Returns `record` pointing at its live parent. */
+const resolveParent = async (batch, collection, record) => {
+  const { parent } = SYNCED_COLLECTIONS[collection];
+  if (!parent) {
+    return record;
+  }
+  const parentId = await batch.resolveId(
+    parent.collection,
+    record[parent.field],
+  );
+  return { ...record, [parent.field]: parentId };
+};
+
 const replayCreate = async (batch, { collection, recordId, values, time }) => {
   if (await batch.read(collection, recordId)) {
     return;
   }
   const record = buildRecord(collection, values, time);
-  const { parent } = SYNCED_COLLECTIONS[collection];
-  if (parent) {
-    record[parent.field] = await batch.resolveId(
-      parent.collection,
-      record[parent.field],
-    );
-  }
-  batch.write(collection, recordId, record);
+  batch.write(
+    collection,
+    recordId,
+    await resolveParent(batch, collection, record),
+  );
 };
 
 const replayUpdate = async (batch, edit) => {
-  const id = await batch.resolveId(edit.collection, edit.recordId);
-  const record = await batch.read(edit.collection, id);
-  batch.write(edit.collection, id, mergeFields(record, edit, batch.now));
+  const { collection, recordId, fields } = edit;
+  const liveId = await batch.resolveId(collection, recordId);
+  if (liveId !== recordId) {
+    await replayMergedContactUpdate(batch, edit, liveId);
+    return;
+  }
+  const record = mergeFields(
+    await batch.read(collection, recordId),
+    edit,
+    batch.now,
+  );
+  const { parent } = SYNCED_COLLECTIONS[collection];
+  const hasNewParent = parent && parent.field in fields;
+  batch.write(
+    collection,
+    recordId,
+    hasNewParent ? await resolveParent(batch, collection, record) : record,
+  );
 };
 
 const replayDelete = async (batch, { collection, recordId }) => {

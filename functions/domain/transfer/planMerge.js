@@ -4,7 +4,7 @@ import { MAX_ITEMS } from '../limits.js';
 import { buildDetailFields, listLocations } from './detailFields.js';
 import { formatExtras, splitNoteBody } from './noteText.js';
 
-const TEXT_FIELD_LABELS = {
+export const TEXT_FIELD_LABELS = {
   name: 'Also known as',
   company: 'Company',
   source: 'Source',
@@ -13,6 +13,9 @@ const TEXT_FIELD_LABELS = {
 
 // An open stage outranks a closed one, so a merge never hides a waiting lead.
 const STAGE_PRIORITY = ['quoted', 'contacted', 'new', 'won', 'lost'];
+
+export const formatMergeNote = extras =>
+  `From a merged contact\n${formatExtras(extras)}`;
 
 const listAscending = (contacts, field) =>
   [...new Set(contacts.map(contact => contact[field]))]
@@ -78,9 +81,6 @@ export const planMerge = (survivor, duplicate) => {
         .filter(id => !hasValue('id', id))
         .slice(-MAX_ITEMS.contactDetails),
     },
-    noteBodies:
-      extras.length > 0
-        ? splitNoteBody(`From a merged contact\n${formatExtras(extras)}`)
-        : [],
+    noteBodies: extras.length > 0 ? splitNoteBody(formatMergeNote(extras)) : [],
   };
 };
