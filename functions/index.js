@@ -75,7 +75,7 @@ export const onPhotoUpdated = onDocumentUpdated(
 );
 
 export const onOutboxEntryCreated = onDocumentCreated(
-  { document: 'outbox/{id}', retry: true },
+  { document: 'outbox/{id}', retry: true, timeoutSeconds: 150 },
   ({ params }) => deliverMessage(context, params.id),
 );
 

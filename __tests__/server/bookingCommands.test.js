@@ -172,3 +172,19 @@ describe.each(['confirmBooking', 'declineBooking'])('%s', name => {
     );
   });
 });
+
+test('a decline names the time that the customer asked for, although the job was moved', async () => {
+  const job = await requestHour(AVERY, 14);
+  await account.updateRecord('jobs', job.id, buildRange(account, MONDAY, 9));
+  await declineBooking(job);
+  await expectRebookMessage(AVERY, 'March 8 at 2:00 PM');
+});
+
+test("a request moved to a known customer is confirmed to them after the visitor's lead is deleted", async () => {
+  const job = await requestHour(AVERY, 14);
+  const customer = await account.createRecord('contacts', BLAKE);
+  await account.updateRecord('jobs', job.id, { contactId: customer.id });
+  await account.runCommand('deleteContact', { contactId: job.contactId });
+  await confirmBooking(job);
+  expect(await deliverMessagesTo(BLAKE.email)).toHaveLength(1);
+});

@@ -152,3 +152,34 @@ test('a review stays', async () => {
     { rating: 1, hidden: false },
   ]);
 });
+
+describe('after a job has moved between contacts', () => {
+  let otherContactId;
+
+  beforeEach(async () => {
+    ({ id: otherContactId } = await account.createRecord('contacts', {
+      name: 'Otto Vale',
+      phone: '3035550177',
+    }));
+  });
+
+  test('its new contact is not deleted while the job has an invoice', async () => {
+    const job = await createChild('jobs');
+    await account.createRecord('invoices', {
+      contactId: otherContactId,
+      jobId: job.id,
+    });
+    await expect(deleteContact()).rejects.toThrow('with invoices');
+  });
+
+  test('deleting its old contact leaves the quote that it is invoiced from', async () => {
+    const job = await account.createRecord('jobs', {
+      contactId: otherContactId,
+    });
+    await createChild('quotes', { status: 'accepted', jobId: job.id });
+    await deleteContact();
+    expect(await account.queryRecords('quotes')).toMatchObject([
+      { contactId: otherContactId },
+    ]);
+  });
+});

@@ -1,3 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import express from 'express';
+import { startHttpServer } from '../../dev/httpServer.js';
 import { startSmtpServer } from '../../dev/standIns/servers/smtpServer.js';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/dates.js';
 import {
@@ -8,6 +11,8 @@ import {
   cancelMessagesBy,
   queueCustomerMessage,
 } from '../../functions/features/messages/queueMessage.js';
+import { createEmailGateway } from '../../functions/gateways/email.js';
+import { createSmsGateway } from '../../functions/gateways/sms.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const MESSAGE_ID = 'srv_message';
@@ -44,6 +49,11 @@ const sendMessage = async fields => {
   await queueMessage(fields);
   await deliverDueMessages(server.context);
 };
+
+const cancelMessages = () =>
+  account.runTransaction(transaction =>
+    cancelMessagesBy(transaction, 'contactId', CONTACT.id),
+  );
 
 const getMessage = () => account.getRecord('messages', MESSAGE_ID);
 
@@ -118,10 +128,79 @@ test('with no SMS gateway the text waits for the Pro', async () => {
 
 test('a cancelled message is never sent', async () => {
   await sendMessage({ dueAt: server.now + HOUR_MS });
-  await account.runTransaction(transaction =>
-    cancelMessagesBy(transaction, 'contactId', CONTACT.id),
-  );
+  await cancelMessages();
   server.now += HOUR_MS;
   await deliverDueMessages(server.context);
   expect(server.messages).toEqual([]);
+});
+
+test('a message cancelled during a failing attempt stays cancelled', async () => {
+  server.context.gateways.email.sendEmail = async () => {
+    await cancelMessages();
+    throw new Error('Connection closed');
+  };
+  await queueMessage();
+  await deliverMessage(server.context, MESSAGE_ID);
+  expect((await getMessage()).status).toBe('cancelled');
+  expect(await account.queryRecords('outbox')).toEqual([]);
+});
+
+test('an email that SMTP confirms after the connection timeout is not retried', async () => {
+  const timeoutMs = 2000;
+  await server.smtpServer.stop();
+  server.smtpServer = await startSmtpServer({
+    port: 0,
+    onMessage: () => sleep(timeoutMs + 500),
+  });
+  const { gateways, settings } = server.context;
+  gateways.email = createEmailGateway({
+    ...settings.email,
+    url: server.smtpServer.url,
+    timeoutMs,
+  });
+  await sendMessage();
+  expect((await getMessage()).status).toBe('sent');
+});
+
+describe.each([
+  ['SMTP never greets', 'email', () => {}],
+  ['the SMS gateway never answers', 'sms', () => {}],
+  [
+    'the SMS gateway drops the connection',
+    'sms',
+    request => request.socket.destroy(),
+  ],
+  [
+    'the SMS gateway answers 503',
+    'sms',
+    (request, response) => response.sendStatus(503),
+  ],
+])('while %s', (name, channel, handleRequest) => {
+  let faultyServer;
+
+  beforeEach(async () => {
+    faultyServer = await startHttpServer(express().use(handleRequest), 0);
+  });
+
+  afterEach(() => faultyServer.stop());
+
+  test('a message waits, and arrives once after the fault', async () => {
+    const { url } = faultyServer;
+    const { email, sms } = server.context.settings;
+    const gateways = {
+      email: createEmailGateway({
+        ...email,
+        url: url.replace('http', 'smtp'),
+        timeoutMs: 50,
+      }),
+      sms: createSmsGateway({ ...sms, url, timeoutMs: 50 }),
+    };
+    await queueMessage({ channel });
+    await deliverDueMessages({ ...server.context, gateways });
+    expect((await getMessage()).status).toBe('retrying');
+
+    server.now += MINUTE_MS;
+    await deliverDueMessages(server.context);
+    expect(server.messages).toHaveLength(1);
+  });
 });

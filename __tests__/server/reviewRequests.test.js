@@ -67,6 +67,28 @@ test('a customer with no email gets an SMS', async () => {
   ]);
 });
 
+test('a waiting request goes to an email that was corrected meanwhile', async () => {
+  await completeJob();
+  await updateContact({ email: 'corrected@example.com' });
+  await advanceHours(2);
+  const expectedMessages = [{ to: 'corrected@example.com' }];
+  expect(server.messages).toMatchObject(expectedMessages);
+  expect(await account.queryRecords('messages')).toMatchObject(
+    expectedMessages,
+  );
+});
+
+test('a waiting request is cancelled when the job moves to another customer', async () => {
+  await completeJob();
+  const { id: contactId } = await account.createRecord('contacts', {
+    name: 'Blake Example',
+    ...PHONE_ONLY,
+  });
+  await account.updateRecord('jobs', job.id, { contactId });
+  await advanceHours(2);
+  expect(server.messages).toEqual([]);
+});
+
 test('acceptance check 10: completing a reopened job sends no second request', async () => {
   await completeAndDeliver();
   await reopenJob();

@@ -2,6 +2,8 @@ import { isValidTimezone } from '../domain/dates.js';
 import { UserError } from '../domain/errors.js';
 import { isValidId } from '../domain/fields.js';
 
+const DETAIL_LIST_FIELDS = ['morePhones', 'moreEmails'];
+
 /**
  * Reads the records of one account. The Admin SDK bypasses the security rules,
  * so server code follows every id through this class, which checks `accountId`.
@@ -73,6 +75,12 @@ export class AccountReader {
     // The rules can check only the form of a time zone's name.
     if (record.timezone && !isValidTimezone(record.timezone)) {
       record.timezone = 'UTC';
+    }
+    // The rules cannot check list items, and every write of a contact parses these.
+    for (const field of DETAIL_LIST_FIELDS.filter(name => name in record)) {
+      record[field] = record[field].filter(
+        item => typeof item?.value === 'string',
+      );
     }
     return record;
   }

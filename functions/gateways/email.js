@@ -2,6 +2,8 @@ import nodemailer from 'nodemailer';
 import { PermanentDeliveryError } from './errors.js';
 
 const TIMEOUT_MS = 15000;
+// A server that is slow to confirm a message has usually accepted it, so a retry would double it.
+const REPLY_TIMEOUT_MS = 90000;
 
 const isRecipientRefusal = error =>
   error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
@@ -13,13 +15,9 @@ export const createEmailGateway = ({
 }) => {
   // nodemailer reads transport options from the query string of a connection URL.
   const connectionUrl = new URL(url);
-  for (const option of [
-    'connectionTimeout',
-    'greetingTimeout',
-    'socketTimeout',
-  ]) {
-    connectionUrl.searchParams.set(option, timeoutMs);
-  }
+  connectionUrl.searchParams.set('connectionTimeout', timeoutMs);
+  connectionUrl.searchParams.set('greetingTimeout', timeoutMs);
+  connectionUrl.searchParams.set('socketTimeout', REPLY_TIMEOUT_MS);
   const transport = nodemailer.createTransport(connectionUrl.href);
 
   return {

@@ -221,3 +221,14 @@ test('a submission that fails to attach blocks no other and is retried later', a
   await attachDueSubmissions(server.context);
   expect(await countRecords('contacts')).toBe(2);
 });
+
+test('a known contact with malformed list items still gets the request', async () => {
+  const { id } = await account.createRecord('contacts', INES);
+  await server.context.firestore
+    .doc(`contacts/${id}`)
+    .update({ morePhones: [null, 7], moreEmails: [{ value: 7 }] });
+  await sendAndAttach({ name: INES.name, phone: INES.phone });
+  expect(await account.queryRecords('webRequests')).toMatchObject([
+    { contactId: id },
+  ]);
+});

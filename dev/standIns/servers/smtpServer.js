@@ -16,7 +16,7 @@ export const startSmtpServer = async ({ port, onMessage }) => {
     },
     async onData(stream, session, callback) {
       const mail = await simpleParser(stream);
-      onMessage({
+      await onMessage({
         channel: 'email',
         to: session.envelope.rcptTo.map(({ address }) => address).join(', '),
         from: mail.from.text,

@@ -37,21 +37,28 @@ const buildRebookAction = async transaction => {
     : null;
 };
 
-/** Tells the customer the `outcome` of `job` (confirmed, declined or unavailable) at the phone or email that they booked with. */
+/**
+ * Tells the customer the `outcome` of `job` (confirmed, declined or unavailable) at the phone
+ * or email that they booked with, or at the contact's when the web request has been deleted.
+ */
 export const queueBookingMessage = async (transaction, job, outcome) => {
-  const webRequest = await transaction.getRecord(
+  const webRequest = await transaction.findRecord(
     'webRequests',
     job.webRequestId,
   );
-  const contact = { ...webRequest, id: job.contactId };
+  const contact = webRequest
+    ? { ...webRequest, id: job.contactId }
+    : await transaction.getRecord('contacts', job.contactId);
   const channel = getDefaultChannel(contact);
   if (!channel) {
     return;
   }
   const { account } = transaction;
+  // The Pro may have moved the job to a time that the customer has never seen.
+  const { start } = outcome === 'confirmed' ? job : (webRequest ?? job);
   const { subject, text } = TEXT_BUILDERS[outcome](
     account.businessName,
-    formatSlotStart(job.start, account.timezone),
+    formatSlotStart(start, account.timezone),
   );
   const action =
     outcome === 'confirmed' ? null : await buildRebookAction(transaction);

@@ -6,7 +6,6 @@ import { unpublishBroadcast } from '../broadcasts/unpublishBroadcast.js';
 // Reviews stay: deleting a contact must not be a way to drop a rating uncounted.
 const DELETED_COLLECTIONS = [
   'notes',
-  'quotes',
   'webRequests',
   'reviewRequests',
   'messages',
@@ -23,8 +22,30 @@ const deleteRecordsBy = async (transaction, collection, field, value) => {
   }
 };
 
+const assertNoInvoices = async (transaction, field, value) => {
+  if ((await transaction.listRecordsBy('invoices', field, value)).length > 0) {
+    throw new UserError(
+      "A contact with invoices can't be deleted. Archive them instead.",
+    );
+  }
+};
+
+/** A quote whose job has moved to another contact follows it, because the invoice needs its lines. */
+const deleteQuote = async (transaction, quote) => {
+  const job = await transaction.findRecord('jobs', quote.jobId);
+  if (job && job.contactId !== quote.contactId) {
+    transaction.updateRecord('quotes', quote.id, {
+      contactId: job.contactId,
+      publicToken: null,
+    });
+  } else {
+    transaction.deleteRecord('quotes', quote.id);
+  }
+};
+
 /** Each photo's tombstone triggers the removal of its bytes; see media/handlePhotoChange.js. */
 const deleteJob = async (transaction, jobId) => {
+  await assertNoInvoices(transaction, 'jobId', jobId);
   const broadcasts = await transaction.listRecordsBy(
     'broadcasts',
     'jobId',
@@ -48,10 +69,9 @@ export const deleteContact = {
       transaction.listRecordsBy(collection, 'contactId', contactId);
 
     await transaction.getRecord('contacts', contactId);
-    if ((await listChildren('invoices')).length > 0) {
-      throw new UserError(
-        "A contact with invoices can't be deleted. Archive them instead.",
-      );
+    await assertNoInvoices(transaction, 'contactId', contactId);
+    for (const quote of await listChildren('quotes')) {
+      await deleteQuote(transaction, quote);
     }
     for (const job of await listChildren('jobs')) {
       await deleteJob(transaction, job.id);

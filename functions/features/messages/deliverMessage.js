@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import { runAccountTransaction } from '../../db/accountTransaction.js';
@@ -30,6 +31,14 @@ const leaseEntry = (context, reference) =>
     return { ...entry, ...lease, id: reference.id, reference };
   });
 
+/** Does nothing when a cancellation has removed `entry` since it was leased. */
+const updateEntry = (entry, fields) =>
+  entry.reference.update(fields).catch(error => {
+    if (error.code !== GrpcStatus.NOT_FOUND) {
+      throw error;
+    }
+  });
+
 /** Runs `callback(transaction, message)` on the entry's `messages` record, if it still exists. */
 const runWithMessage = (context, entry, callback) =>
   runAccountTransaction(
@@ -50,24 +59,41 @@ export const updateMessage = async (transaction, message, fields) => {
   });
 };
 
+/** A message cancelled during its attempt stays cancelled, unless the attempt sent it. */
 const reportStatus = async (context, entry, fields) => {
   if (entry.kind) {
-    await runWithMessage(context, entry, (transaction, message) =>
-      updateMessage(transaction, message, fields),
-    );
+    await runWithMessage(context, entry, async (transaction, message) => {
+      if (message.status !== 'cancelled' || fields.status === 'sent') {
+        await updateMessage(transaction, message, fields);
+      }
+    });
   }
 };
 
-const isDeliverable = async (context, entry) =>
-  !entry.kind ||
-  runWithMessage(context, entry, async (transaction, message) => {
+/** Returns a record with the `channel` and `to` of `entry`, or null when it must not be sent. */
+const findRecipient = async (context, entry) => {
+  if (!entry.kind) {
+    return entry;
+  }
+  return runWithMessage(context, entry, async (transaction, message) => {
+    if (message.status === 'cancelled') {
+      return null;
+    }
     const hooks = MESSAGE_HOOKS[message.kind];
-    return !hooks || hooks.isDeliverable(transaction, message);
+    const recipient = hooks
+      ? await hooks.findRecipient(transaction, message)
+      : message;
+    if (recipient && recipient.to !== message.to) {
+      transaction.updateRecord('messages', message.id, recipient);
+    }
+    return recipient;
   });
+};
 
 const sendEntry = (
   { gateways },
-  { id, channel, to, replyTo, senderName, content },
+  { id, replyTo, senderName, content },
+  { channel, to },
 ) =>
   channel === 'sms'
     ? gateways.sms.sendSms({ id, to, text: renderSms(content) })
@@ -84,14 +110,15 @@ const attemptDelivery = async (context, entry) => {
   if (entry.sentAt) {
     return { status: 'sent', sentAt: entry.sentAt };
   }
-  if (!(await isDeliverable(context, entry))) {
+  const recipient = await findRecipient(context, entry);
+  if (!recipient) {
     return { status: 'cancelled' };
   }
-  if (entry.channel === 'sms' && !context.gateways.sms) {
+  if (recipient.channel === 'sms' && !context.gateways.sms) {
     return { status: 'manual', manualText: renderSms(entry.content) };
   }
   try {
-    await sendEntry(context, entry);
+    await sendEntry(context, entry, recipient);
   } catch (error) {
     logger.warn(
       `Attempt ${entry.attemptCount} for outbox/${entry.id} failed: ${error.message}`,
@@ -103,7 +130,7 @@ const attemptDelivery = async (context, entry) => {
   }
   // Recorded outside the account's sequence, so contention cannot cause a second send.
   const sentAt = context.getNow();
-  await entry.reference.set({ sentAt }, { merge: true });
+  await updateEntry(entry, { sentAt });
   return { status: 'sent', sentAt };
 };
 
@@ -126,7 +153,7 @@ export const deliverMessage = async (context, id) => {
     FIRST_RETRY_DELAY_MS * 2 ** (entry.attemptCount - 1),
     MAX_RETRY_DELAY_MS,
   );
-  await entry.reference.update({ dueAt: context.getNow() + delayMs });
+  await updateEntry(entry, { dueAt: context.getNow() + delayMs });
   if (entry.attemptCount === 1) {
     await reportStatus(context, entry, outcome);
   }

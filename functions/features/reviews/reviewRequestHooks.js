@@ -1,3 +1,4 @@
+import { getDefaultChannel, getRecipient } from '../../domain/messages.js';
 import { shouldRequestReview } from '../../domain/reviews.js';
 
 // A request that failed never reached the customer, so the next completion may send it.
@@ -8,21 +9,31 @@ const REQUEST_STATUS_BY_MESSAGE_STATUS = {
 };
 
 export const reviewRequestHooks = {
-  async isDeliverable(transaction, { recordId }) {
+  /** Reads the contact again, because the Pro may have corrected it during the delay. */
+  async findRecipient(transaction, { recordId }) {
     const request = await transaction.findRecord('reviewRequests', recordId);
     if (request?.status !== 'scheduled') {
-      return false;
+      return null;
     }
     const job = await transaction.findRecord('jobs', request.jobId);
-    return job !== null && shouldRequestReview(transaction.account, job);
+    if (
+      job?.contactId !== request.contactId ||
+      !shouldRequestReview(transaction.account, job)
+    ) {
+      return null;
+    }
+    const contact = await transaction.findRecord('contacts', job.contactId);
+    const channel = contact && getDefaultChannel(contact);
+    return channel && { channel, to: getRecipient(contact, channel) };
   },
 
-  async onStatusChange(transaction, { recordId, status, sentAt }) {
+  async onStatusChange(transaction, { recordId, status, channel, sentAt }) {
     const request = await transaction.findRecord('reviewRequests', recordId);
     const requestStatus = REQUEST_STATUS_BY_MESSAGE_STATUS[status];
     if (request?.status === 'scheduled' && requestStatus) {
       transaction.updateRecord('reviewRequests', recordId, {
         status: requestStatus,
+        channel,
         sentAt,
       });
     }
