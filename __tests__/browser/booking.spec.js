@@ -11,6 +11,8 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getLink,
+  getRow,
   getText,
   openTab,
   signIn,
@@ -28,8 +30,6 @@ const getNextMonday = account => {
 
 const buildMondayRange = (account, hour) =>
   buildRange(account, getNextMonday(account), hour);
-
-const getLink = (page, name) => page.getByRole('link', { name, exact: true });
 
 const openMondaySlots = async (page, account) => {
   await page.goto(`${getUrl('site')}/${account.slug}/book`);
@@ -144,9 +144,7 @@ test('a visitor books without scripts, and the Pro confirms on Home', async ({
     visitorPage.getByRole('heading', { name: 'Booking requested' }),
   ).toBeVisible();
 
-  await expect(
-    page.getByRole('button', { name: /^Online booking/ }),
-  ).toContainText('Requested');
+  await expect(getRow(page, 'Online booking')).toContainText('Requested');
   await expectNoAxeViolations(page);
   await getButton(page, 'Confirm').click();
   await expectMessage(email, 'has confirmed your booking');

@@ -10,6 +10,7 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getRow,
   getText,
   openTab,
   signIn,
@@ -18,8 +19,7 @@ import {
 
 const FIRST_PUBLISH_MESSAGE = 'Published. Your web page is now public too.';
 
-const getJobRow = page =>
-  page.getByRole('button', { name: /^New kitchen sink/ });
+const getJobRow = page => getRow(page, 'New kitchen sink');
 
 const openBroadcasts = async (page, account) => {
   await signIn(page, account);
@@ -77,7 +77,7 @@ test('three taps take a job with a photo from in progress to live', async ({
   });
   await signIn(page, account);
   await openTab(page, 'Leads and Customers');
-  await page.getByRole('button', { name: /^Avery Sample/ }).click();
+  await getRow(page, 'Avery Sample').click();
   await getJobRow(page).first().click();
   await getButton(page, 'Library: after photo').scrollIntoViewIfNeeded();
 
@@ -171,7 +171,7 @@ test('updating a post changes its page and keeps its address', async ({
   await openExistingBroadcast(page, account);
   await getField(page, 'Title').fill('Farmhouse sink');
   await getButton(page, 'Update post').click();
-  await page.getByRole('button', { name: /^Farmhouse sink/ }).waitFor();
+  await getRow(page, 'Farmhouse sink').waitFor();
   await visitorPage.goto(`/${account.slug}/projects/${slug}`);
   await expect(visitorPage.getByRole('heading', { level: 1 })).toContainText(
     'Farmhouse sink',

@@ -3,17 +3,13 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getRadio,
   getText,
   signIn,
   submitSignIn,
   test,
 } from '../support/browser.js';
-import {
-  INES,
-  expectRecords,
-  getChoice,
-  signInAndFill,
-} from '../support/contacts.js';
+import { INES, expectRecords, signInAndFill } from '../support/contacts.js';
 
 const MESSAGE =
   'Hi, this is Ines Vale. My tap drips. 303.555.0142 or ines@example.com';
@@ -56,7 +52,7 @@ test('the Paste button fills the form from a text message', async ({
   await openNewLeadForm(page, account);
   await page.evaluate(text => navigator.clipboard.writeText(text), MESSAGE);
   await getButton(page, 'Paste a text message').click();
-  await getChoice(page, 'Referral').click();
+  await getRadio(page, 'Referral').click();
   await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();
   await expectRecords(account, 'contacts').toMatchObject([

@@ -3,13 +3,13 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getRadio,
   getText,
   test,
 } from '../support/browser.js';
 import {
   INES,
   expectRecords,
-  getChoice,
   openContact,
   recordOpenedUrls,
   signInAndFill,
@@ -98,7 +98,7 @@ test('the timeline filters by kind', async ({ page, account }) => {
     webRequests: { ...INES, message: 'It bangs' },
   });
   await expect(getText(page, 'Boiler service')).toBeVisible();
-  await getChoice(page, 'Web requests').click();
+  await getRadio(page, 'Web requests').click();
   await expect(getText(page, 'Boiler service')).toBeHidden();
   await expect(getText(page, 'It bangs')).toBeVisible();
 });

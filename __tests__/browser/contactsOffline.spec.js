@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   getField,
+  getRow,
   getText,
   openTab,
   signIn,
@@ -12,7 +13,6 @@ import {
   INES,
   addNote,
   expectRecords,
-  getContactRow,
   openContact,
   signInAndFill,
 } from '../support/contacts.js';
@@ -142,10 +142,10 @@ test.describe('with 60 contacts', () => {
     await expect(getText(page, 'Still loading your account')).toBeVisible();
     await expect(getButton(page, 'Add your first lead')).toBeHidden();
     await openTab(page, 'Leads and Customers');
-    await expect(getContactRow(page, 'Avery 10')).toBeVisible();
+    await expect(getRow(page, 'Avery 10')).toBeVisible();
     await getField(page, 'Search').fill('avery 69');
     await expect(getText(page, 'Still loading your contacts')).toBeVisible();
     releasePull();
-    await expect(getContactRow(page, 'Avery 69')).toBeVisible();
+    await expect(getRow(page, 'Avery 69')).toBeVisible();
   });
 });

@@ -3,6 +3,7 @@ import {
   expect,
   expectNoAxeViolations,
   getButton,
+  getRadio,
   getText,
   test,
 } from '../support/browser.js';
@@ -14,8 +15,6 @@ const CSV_TEXT = [
   'Otto Vale,303-555-0143,Golden,',
   'Name Only,,,',
 ].join('\n');
-
-const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 const pollContacts = (account, field) =>
   expect.poll(async () =>

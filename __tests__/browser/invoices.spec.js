@@ -12,7 +12,6 @@ import {
 import {
   confirmAction,
   expectValidPage,
-  getDetailValue,
   openFromMore,
   submitSheet,
   waitForEmailedLink,
@@ -21,6 +20,7 @@ import {
   expect,
   expectNoAxeViolations,
   getButton,
+  getDetailValue,
   getText,
   openTab,
   signIn,

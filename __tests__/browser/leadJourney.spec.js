@@ -2,6 +2,7 @@ import {
   expect,
   getButton,
   getField,
+  getRow,
   getText,
   signIn,
   test,
@@ -13,13 +14,11 @@ const REQUEST_TEXT = 'The water heater is leaking.';
 const NOTE_TEXT = 'Side gate code is 1234';
 const JOB_TITLE = 'Replaced the garden spigot';
 
-const getLeadRow = page => page.getByRole('button', { name: /^Otto Vale/ });
+const getLeadRow = page => getRow(page, 'Otto Vale');
 
 const expectNoteAndJobOnce = async page => {
   await expect(getText(page, NOTE_TEXT)).toHaveCount(1);
-  await expect(
-    page.getByRole('button', { name: new RegExp(`^${JOB_TITLE}`) }),
-  ).toHaveCount(1);
+  await expect(getRow(page, JOB_TITLE)).toHaveCount(1);
 };
 
 test('a lead comes in from the web page, and the Pro works it with no signal', async ({

@@ -3,6 +3,8 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getRadio,
+  getRow,
   getText,
   openTab,
   test,
@@ -10,8 +12,6 @@ import {
 import {
   INES,
   expectRecords,
-  getChoice,
-  getContactRow,
   openContact,
   recordOpenedUrls,
   signInAndFill,
@@ -71,7 +71,7 @@ test('back from a call, even after a restart, a note and a follow-up are offered
   await expectNoAxeViolations(page);
   await page.reload();
   await getField(page, 'Note').fill('Wants a price');
-  await getChoice(page, 'Next week').click();
+  await getRadio(page, 'Next week').click();
   await getButton(page, 'Save').click();
   await expectNames(page, ['Otto Vale']);
   await expectRecords(account, 'notes').toContainEqual(
@@ -90,7 +90,7 @@ test('a stage set by hand can be undone', async ({ page }) => {
   await openContact(page);
   await getButton(page, 'Stage: New').click();
   await expectNoAxeViolations(page);
-  await getChoice(page, 'Won').click();
+  await getRadio(page, 'Won').click();
   await expect(getText(page, /^Customer$/)).toBeVisible();
   await getButton(page, 'Undo').click();
   await expect(getButton(page, 'Stage: New')).toBeVisible();
@@ -98,10 +98,10 @@ test('a stage set by hand can be undone', async ({ page }) => {
 });
 
 test('a follow-up takes a lead off Call back', async ({ page }) => {
-  await getContactRow(page, INES.name).click();
+  await getRow(page, INES.name).click();
   await getButton(page, 'Follow-up: None').click();
   await expectNoAxeViolations(page);
-  await getChoice(page, '3 days').click();
+  await getRadio(page, '3 days').click();
   await getButton(page, 'Back').click();
   await expectNames(page, ['Otto Vale']);
 });
@@ -132,7 +132,7 @@ test.describe('the list', () => {
     page,
   }) => {
     await getField(page, 'Search').fill('4471');
-    await getContactRow(page, 'Otto Vale').click();
+    await getRow(page, 'Otto Vale').click();
     await getText(page, 'Prefers texts').click();
     await getButton(page, 'Delete note').click();
     await getButton(page, 'Back').click();
@@ -140,10 +140,10 @@ test.describe('the list', () => {
   });
 
   test('filters by kind and stage', async ({ page }) => {
-    await getChoice(page, 'Lead').click();
-    await expect(getContactRow(page, 'Avery Vale')).toBeHidden();
+    await getRadio(page, 'Lead').click();
+    await expect(getRow(page, 'Avery Vale')).toBeHidden();
     await getButton(page, 'Filter and sort').click();
-    await getChoice(page, 'Quoted').click();
+    await getRadio(page, 'Quoted').click();
     await expectNoAxeViolations(page);
     await getButton(page, 'Done').click();
     await expectNames(page, ['Otto Vale']);
@@ -157,11 +157,10 @@ test.describe('the list', () => {
   });
 
   test('sorts by latest activity', async ({ page }) => {
-    const getTop = async name =>
-      (await getContactRow(page, name).boundingBox()).y;
+    const getTop = async name => (await getRow(page, name).boundingBox()).y;
     const firstRowTop = await getTop('Avery Vale');
     await getButton(page, 'Filter and sort').click();
-    await getChoice(page, 'Latest activity').click();
+    await getRadio(page, 'Latest activity').click();
     await expect.poll(() => getTop('Otto Vale')).toBe(firstRowTop);
   });
 });

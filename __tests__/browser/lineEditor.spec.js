@@ -1,8 +1,9 @@
-import { getDetailValue, submitSheet } from '../support/billingBrowser.js';
+import { submitSheet } from '../support/billingBrowser.js';
 import {
   expect,
   expectNoAxeViolations,
   getButton,
+  getDetailValue,
   getField,
   getText,
   signIn,

@@ -4,14 +4,13 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getLink,
   test,
 } from '../support/browser.js';
 import { fetchSitemapUrls } from '../support/siteClient.js';
 import { createFullSite, publishPage } from '../support/siteContent.js';
 
 const SITE_URL = getUrl('site');
-
-const getLink = (scope, name) => scope.getByRole('link', { name, exact: true });
 
 const expectNoSidewaysScroll = async page =>
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(

@@ -7,6 +7,7 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getRow,
   getText,
   openTab,
   signIn,
@@ -21,10 +22,10 @@ const openQualifications = async (page, account) => {
   await signIn(page, account);
   await openTab(page, 'More');
   await getButton(page, 'Web page').click();
-  await page.getByRole('button', { name: /^Qualifications/ }).click();
+  await getRow(page, 'Qualifications').click();
 };
 
-const getRow = (page, status) =>
+const getQualificationRow = (page, status) =>
   page.getByRole('button', { name: new RegExp(`^${TITLE}.*${status}$`) });
 
 const pickDocument = async page => {
@@ -47,7 +48,7 @@ test('a new qualification needs a document, and is Pending until staff verify it
   await pickDocument(page);
   await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();
-  await expect(getRow(page, 'Pending')).toBeVisible();
+  await expect(getQualificationRow(page, 'Pending')).toBeVisible();
 
   await expect
     .poll(() => account.queryRecords('qualifications'))
@@ -59,7 +60,7 @@ test('a new qualification needs a document, and is Pending until staff verify it
     version,
     status: 'verified',
   });
-  await expect(getRow(page, 'Verified')).toBeVisible();
+  await expect(getQualificationRow(page, 'Verified')).toBeVisible();
   await expectNoAxeViolations(page);
 });
 
@@ -79,29 +80,29 @@ test.describe('a verified qualification', () => {
     await account.updateRecord('qualifications', qualification.id, {
       expiresOn: '2020-01-01',
     });
-    await expect(getRow(page, 'Expired')).toBeVisible();
+    await expect(getQualificationRow(page, 'Expired')).toBeVisible();
   });
 
   test('stays verified when saved unchanged', async ({ page }) => {
-    await getRow(page, 'Verified').click();
+    await getQualificationRow(page, 'Verified').click();
     await getButton(page, 'Save').click();
-    await expect(getRow(page, 'Verified')).toBeVisible();
+    await expect(getQualificationRow(page, 'Verified')).toBeVisible();
   });
 
   test('returns to Pending with a new document, and the old one is removed', async ({
     page,
     account,
   }) => {
-    await getRow(page, 'Verified').click();
+    await getQualificationRow(page, 'Verified').click();
     await getButton(page, 'Remove document photo').click();
     await pickDocument(page);
     await getButton(page, 'Save').click();
-    await expect(getRow(page, 'Pending')).toBeVisible();
+    await expect(getQualificationRow(page, 'Pending')).toBeVisible();
     await expectFileCount(account, qualification.documentKey, 0);
   });
 
   test('is deleted with its document', async ({ page, account }) => {
-    await getRow(page, 'Verified').click();
+    await getQualificationRow(page, 'Verified').click();
     await getButton(page, 'Delete qualification').click();
     await getButton(page, 'Delete').click();
     await expect(getText(page, 'No qualifications yet')).toBeVisible();

@@ -8,7 +8,6 @@ import {
 import {
   confirmAction,
   expectValidPage,
-  getDetailValue,
   openFromMore,
   runCommandsWithoutGateways,
   submitSheet,
@@ -18,6 +17,7 @@ import {
   expect,
   expectNoAxeViolations,
   getButton,
+  getDetailValue,
   getField,
   getText,
   openTab,

@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   getField,
+  getRow,
   openTab,
   signIn,
   test,
@@ -83,7 +84,7 @@ test("a note on today's job takes three taps", async ({ page, account }) => {
   });
   await signInAndFill(page, account);
   const tapCount = await countTaps(page, async () => {
-    await page.getByRole('button', { name: /^Repipe/ }).click();
+    await getRow(page, 'Repipe').click();
     await getButton(page, 'Add note').click();
     await typeText(page, 'Note', 'Needs a valve');
     await getButton(page, 'Save').click();

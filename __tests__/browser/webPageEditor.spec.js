@@ -10,14 +10,12 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
+  getRow,
   getText,
   openTab,
   signIn,
   test,
 } from '../support/browser.js';
-
-const getRow = (page, title) =>
-  page.getByRole('button', { name: new RegExp(`^${title}`) });
 
 const openWebPage = async (page, account) => {
   await signIn(page, account);

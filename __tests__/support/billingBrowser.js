@@ -6,7 +6,6 @@ import {
   expectNoAxeViolations,
   getButton,
   getField,
-  getText,
   openTab,
 } from './browser.js';
 import { fetchMessagesTo } from './stackContext.js';
@@ -15,10 +14,6 @@ export const openFromMore = async (page, name) => {
   await openTab(page, 'More');
   await getButton(page, name).click();
 };
-
-/** Returns the value beside `label` in a panel of detail rows. */
-export const getDetailValue = (page, label) =>
-  getText(page, label).locator('xpath=following-sibling::*');
 
 /** Opens the dialog or sheet behind `buttonName`, checks it with axe and confirms it. */
 export const confirmAction = async (page, buttonName, confirmName) => {

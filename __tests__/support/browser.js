@@ -45,11 +45,25 @@ export const getButton = (scope, name) =>
 export const getField = (scope, name) =>
   scope.getByRole('textbox', { name, exact: true });
 
+export const getLink = (scope, name) =>
+  scope.getByRole('link', { name, exact: true });
+
+export const getRadio = (scope, name) =>
+  scope.getByRole('radio', { name, exact: true });
+
+/** Locates a list row, whose accessible name starts with its `title`. */
+export const getRow = (scope, title) =>
+  getButton(scope, new RegExp(`^${title}`));
+
 export const getText = (scope, text) =>
   scope
     .getByText(text)
     .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]')
     .filter({ visible: true });
+
+/** Returns the value beside `label` in a panel of detail rows. */
+export const getDetailValue = (page, label) =>
+  getText(page, label).locator('xpath=following-sibling::*');
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 

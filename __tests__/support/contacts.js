@@ -1,16 +1,17 @@
-import { expect, getButton, getField, openTab, signIn } from './browser.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getRow,
+  openTab,
+  signIn,
+} from './browser.js';
 
 export const INES = { name: 'Ines Vale', phone: '(303) 555-0142' };
 
-export const getContactRow = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name}`) });
-
-export const getChoice = (scope, name) =>
-  scope.getByRole('radio', { name, exact: true });
-
 export const openContact = async (page, name = INES.name) => {
   await openTab(page, 'Leads and Customers');
-  await getContactRow(page, name).click();
+  await getRow(page, name).click();
   await getButton(page, 'Add note').waitFor();
 };
 

@@ -1,11 +1,11 @@
-import { getButton, openTab } from './browser.js';
+import { getButton, getRow, openTab } from './browser.js';
 import { createJpeg } from './testImages.js';
 
 /** Opens the job of `createFinishedJob` from its customer. */
 export const openFinishedJob = async page => {
   await openTab(page, 'Leads and Customers');
-  await page.getByRole('button', { name: /^Avery Sample/ }).click();
-  await page.getByRole('button', { name: /^Replace faucet/ }).click();
+  await getRow(page, 'Avery Sample').click();
+  await getRow(page, 'Replace faucet').click();
   await page.getByRole('heading', { name: 'Photos' }).waitFor();
 };
 
