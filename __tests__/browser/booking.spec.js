@@ -14,6 +14,7 @@ import {
   getLink,
   getRow,
   getText,
+  openFromMore,
   openTab,
   signIn,
   test,
@@ -96,8 +97,7 @@ test('Availability refuses a short slot, then saves hours copied to each weekday
   account,
 }) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Availability').click();
+  await openFromMore(page, 'Availability');
   await getButton(page, 'Open Mon–Fri').click();
   await pickValue(
     page,

@@ -8,14 +8,17 @@ import {
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getField,
   getRow,
   getText,
-  openTab,
+  openFromMore,
   signIn,
   test,
 } from '../support/browser.js';
+import { openContact } from '../support/contacts.js';
+import { pickPhotos } from '../support/photoFlows.js';
 
 const FIRST_PUBLISH_MESSAGE = 'Published. Your web page is now public too.';
 
@@ -23,8 +26,7 @@ const getJobRow = page => getRow(page, 'New kitchen sink');
 
 const openBroadcasts = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Broadcasts').click();
+  await openFromMore(page, 'Broadcasts');
 };
 
 const openNewBroadcast = async (page, account) => {
@@ -76,8 +78,7 @@ test('three taps take a job with a photo from in progress to live', async ({
     completedAt: null,
   });
   await signIn(page, account);
-  await openTab(page, 'Leads and Customers');
-  await getRow(page, 'Avery Sample').click();
+  await openContact(page, 'Avery Sample');
   await getJobRow(page).first().click();
   await getButton(page, 'Library: after photo').scrollIntoViewIfNeeded();
 
@@ -119,18 +120,8 @@ test('photos added in the editor are uploaded and published', async ({
   account,
 }) => {
   await openNewBroadcast(page, account);
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library: after photo').click();
   const buffer = await renderPicture('pipe');
-  await (
-    await fileChooser
-  ).setFiles(
-    ['first.jpg', 'second.jpg'].map(name => ({
-      name,
-      mimeType: 'image/jpeg',
-      buffer,
-    })),
-  );
+  await pickPhotos(page, 'Library: after photo', [buffer, buffer]);
   await getText(page, '3 chosen').waitFor();
   await getButton(page, 'Publish').click();
   await expect(getJobRow(page)).toContainText('Published');
@@ -152,9 +143,9 @@ test('publishing offline fails at once, and a retry makes one post', async ({
   ).toBeVisible();
 
   await context.setOffline(false);
-  await expect
-    .poll(() => account.queryRecords('broadcasts'))
-    .toMatchObject([{ published: false }]);
+  await expectRecords(account, 'broadcasts').toMatchObject([
+    { published: false },
+  ]);
   await getButton(page, 'Publish').click();
   await expect(getJobRow(page)).toContainText('Published');
   expect(await account.queryRecords('broadcasts')).toMatchObject([
@@ -198,5 +189,5 @@ test('a draft can be deleted', async ({ page, account }) => {
   await getButton(page, 'Delete draft').click();
   await getButton(page, 'Delete').click();
   await expect(getText(page, 'Show off your work')).toBeVisible();
-  await expect.poll(() => account.queryRecords('broadcasts')).toEqual([]);
+  await expectRecords(account, 'broadcasts').toEqual([]);
 });

@@ -1,6 +1,7 @@
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getField,
   getRadio,
@@ -9,7 +10,7 @@ import {
   submitSignIn,
   test,
 } from '../support/browser.js';
-import { INES, expectRecords, signInAndFill } from '../support/contacts.js';
+import { INES, signInAndFill } from '../support/contacts.js';
 
 const MESSAGE =
   'Hi, this is Ines Vale. My tap drips. 303.555.0142 or ines@example.com';
@@ -107,9 +108,7 @@ test('a person can be added from the contact picker', async ({
 }) => {
   await signIn(page, account);
   await getButton(page, 'New job').click();
-  await page
-    .getByRole('button', { name: /^(Contact|Customer): Choose/ })
-    .click();
+  await getButton(page, 'Customer: Choose').click();
   await getField(page, 'Search').fill(INES.name);
   await expectNoAxeViolations(page);
   await getButton(page, 'Add a new person').click();

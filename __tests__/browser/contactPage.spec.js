@@ -1,19 +1,15 @@
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getField,
   getRadio,
   getText,
+  recordOpenedUrls,
   test,
 } from '../support/browser.js';
-import {
-  INES,
-  expectRecords,
-  openContact,
-  recordOpenedUrls,
-  signInAndFill,
-} from '../support/contacts.js';
+import { INES, openContact, signInAndFill } from '../support/contacts.js';
 
 const PAST_JOB = {
   title: 'Boiler service',

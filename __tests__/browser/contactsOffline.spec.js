@@ -1,6 +1,7 @@
 import { getUrl } from '../../dev/addresses.js';
 import {
   expect,
+  expectRecords,
   getButton,
   getField,
   getRow,
@@ -12,7 +13,6 @@ import {
 import {
   INES,
   addNote,
-  expectRecords,
   openContact,
   signInAndFill,
 } from '../support/contacts.js';

@@ -3,12 +3,12 @@ import {
   expect,
   expectNoAxeViolations,
   getButton,
-  getField,
   getText,
-  openTab,
+  openFromMore,
   signIn,
   test,
 } from '../support/browser.js';
+import { addNote, openContact } from '../support/contacts.js';
 
 const createPair = account =>
   account.createRecords('contacts', [
@@ -24,15 +24,13 @@ const createPair = account =>
 
 const openDuplicates = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Duplicates').click();
+  await openFromMore(page, 'Duplicates');
   await expect(getText(page, 'Same phone')).toBeVisible();
 };
 
-const openContact = async (page, account, name) => {
+const signInAndOpenContact = async (page, account, name) => {
   await signIn(page, account);
-  await openTab(page, 'Leads and Customers');
-  await getButton(page, new RegExp(`^${name}`)).click();
+  await openContact(page, name);
   await getButton(page, 'Delete').waitFor();
   await expect(getText(page, 'Still loading')).toBeHidden();
 };
@@ -80,13 +78,11 @@ test('case C5: a note queued offline for the merged contact lands on the survivo
   account,
 }) => {
   await createPair(account);
-  await openContact(secondPage, account, 'Ines Vale');
+  await signInAndOpenContact(secondPage, account, 'Ines Vale');
   await secondPage.context().setOffline(true);
-  await getButton(secondPage, 'Add note').first().click();
-  await getField(secondPage, 'Note').fill('Gate code 4411');
-  await getButton(secondPage, 'Save').click();
+  await addNote(secondPage, 'Gate code 4411');
 
-  await openContact(page, account, 'Ines Vale');
+  await signInAndOpenContact(page, account, 'Ines Vale');
   await getButton(page, 'Merge with…').click();
   await getButton(page, /^Mrs Vale/).click({ trial: true });
   await expectNoAxeViolations(page);
@@ -103,7 +99,7 @@ test('Delete says what goes with the contact', async ({ page, account }) => {
   const [{ id: contactId }] = await createPair(account);
   await account.createRecord('notes', { contactId, body: 'Dog' });
   await account.createRecord('jobs', { contactId, title: 'Tap' });
-  await openContact(page, account, 'Ines Vale');
+  await signInAndOpenContact(page, account, 'Ines Vale');
   await getButton(page, 'Delete').click();
   await expect(
     getText(page, 'This also deletes 1 note and 1 job.'),
@@ -120,7 +116,7 @@ test('a contact with an invoice is archived instead of deleted', async ({
 }) => {
   const [{ id: contactId }] = await createPair(account);
   await account.createRecord('invoices', { contactId });
-  await openContact(page, account, 'Ines Vale');
+  await signInAndOpenContact(page, account, 'Ines Vale');
   await getButton(page, 'Delete').click();
   await expect(getText(page, "This contact can't be deleted")).toBeVisible();
   await getButton(page.getByRole('dialog'), 'Archive').click();

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getRadio,
   getText,
@@ -99,11 +100,9 @@ test('chosen phone contacts import as leads', async ({ page, account }) => {
   await getButton(page, 'Preview 1 contact').click();
   await getRadio(page, 'Leads').click();
   await getButton(page, 'Import 1 contact').click();
-  await expect
-    .poll(() => account.queryRecords('contacts'))
-    .toMatchObject([
-      { name: 'Blake Example', kind: 'lead', morePhones: [{ label: 'Work' }] },
-    ]);
+  await expectRecords(account, 'contacts').toMatchObject([
+    { name: 'Blake Example', kind: 'lead', morePhones: [{ label: 'Work' }] },
+  ]);
 });
 
 test('a file in another encoding is refused with the cause', async ({

@@ -10,22 +10,22 @@ import {
   createSentInvoice,
 } from '../support/billing.js';
 import {
-  confirmAction,
   expectValidPage,
-  openFromMore,
-  submitSheet,
   waitForEmailedLink,
 } from '../support/billingBrowser.js';
 import {
+  confirmAction,
   expect,
   expectNoAxeViolations,
   getButton,
   getDetailValue,
   getText,
-  openTab,
+  openFromMore,
   signIn,
+  submitSheet,
   test,
 } from '../support/browser.js';
+import { openContact } from '../support/contacts.js';
 import { fetchMessagesTo } from '../support/stackContext.js';
 
 const openInvoice = async page => {
@@ -35,8 +35,7 @@ const openInvoice = async page => {
 
 const openJob = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'Leads and Customers');
-  await getButton(page, /^Sample Lead/).click();
+  await openContact(page, 'Sample Lead');
   await getButton(page, /^Kitchen repair/).click();
 };
 

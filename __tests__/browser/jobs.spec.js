@@ -1,6 +1,7 @@
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getField,
   getText,
@@ -8,6 +9,7 @@ import {
   signIn,
   test,
 } from '../support/browser.js';
+import { openContact } from '../support/contacts.js';
 import { pickValue, submitPicker } from '../support/datePicker.js';
 import { buildRange } from '../support/schedule.js';
 
@@ -51,9 +53,9 @@ const openJob = async (page, account, fields) => {
 };
 
 const expectSyncedJob = (account, fields) =>
-  expect
-    .poll(() => account.queryRecords('jobs'))
-    .toContainEqual(expect.objectContaining(fields));
+  expectRecords(account, 'jobs').toContainEqual(
+    expect.objectContaining(fields),
+  );
 
 test("a new job takes one of the contact's addresses and wins the lead", async ({
   page,
@@ -192,9 +194,8 @@ test('a past job is logged as completed and sends nothing', async ({
 }) => {
   const contact = await createContact(account);
   await signIn(page, account);
-  await openTab(page, 'Leads and Customers');
-  await page.getByRole('button', { name: contact.name }).first().click();
-  await page.getByRole('button', { name: /past job/i }).click();
+  await openContact(page, contact.name);
+  await getButton(page, 'Log a past job').click();
   await getField(page, 'Title').fill(TITLE);
   await pickValue(page, 'Start date', MONDAY);
   await getButton(page, 'Save').click();

@@ -7,6 +7,7 @@ import {
   signIn,
   test,
 } from '../support/browser.js';
+import { addNote } from '../support/contacts.js';
 import { publishPage } from '../support/siteContent.js';
 import { fetchMessagesTo } from '../support/stackContext.js';
 
@@ -59,9 +60,7 @@ test('a lead comes in from the web page, and the Pro works it with no signal', a
 
   await test.step('offline, the Pro adds a note and a past job', async () => {
     await context.setOffline(true);
-    await getButton(page, 'Add note').click();
-    await getField(page, 'Note').fill(NOTE_TEXT);
-    await getButton(page, 'Save').click();
+    await addNote(page, NOTE_TEXT);
     await getButton(page, 'Log a past job').click();
     await getField(page, 'Title').fill(JOB_TITLE);
     await getButton(page, 'Save').click();

@@ -1,21 +1,17 @@
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getField,
   getRadio,
   getRow,
   getText,
   openTab,
+  recordOpenedUrls,
   test,
 } from '../support/browser.js';
-import {
-  INES,
-  expectRecords,
-  openContact,
-  recordOpenedUrls,
-  signInAndFill,
-} from '../support/contacts.js';
+import { INES, openContact, signInAndFill } from '../support/contacts.js';
 
 const LONG_AGO = Date.parse('2020-03-05T16:00:00Z');
 

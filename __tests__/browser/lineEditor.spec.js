@@ -1,4 +1,3 @@
-import { submitSheet } from '../support/billingBrowser.js';
 import {
   expect,
   expectNoAxeViolations,
@@ -7,6 +6,7 @@ import {
   getField,
   getText,
   signIn,
+  submitSheet,
   test,
 } from '../support/browser.js';
 

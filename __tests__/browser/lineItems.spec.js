@@ -1,10 +1,12 @@
-import { openFromMore, submitSheet } from '../support/billingBrowser.js';
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getText,
+  openFromMore,
   signIn,
+  submitSheet,
   test,
 } from '../support/browser.js';
 
@@ -24,7 +26,7 @@ test('a library item is edited, then deleted', async ({ page, account }) => {
   await getButton(page, 'Delete line item').click();
   await expect(getText(page, 'No line items yet')).toBeVisible();
   await expectNoAxeViolations(page);
-  await expect.poll(() => account.queryRecords('lineItems')).toEqual([]);
+  await expectRecords(account, 'lineItems').toEqual([]);
 });
 
 test('Undo restores a deleted library item', async ({ page }) => {

@@ -4,9 +4,10 @@ import { buildJpegPath } from '../../functions/domain/media.js';
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getText,
-  openTab,
+  openFromMore,
   signIn,
   test,
 } from '../support/browser.js';
@@ -33,7 +34,7 @@ const RETRY_LABEL = 'Upload failed – retry';
 let job;
 
 const expectUploadCount = (account, count) =>
-  expect.poll(() => account.queryRecords('media')).toHaveLength(count);
+  expectRecords(account, 'media').toHaveLength(count);
 
 const blockMediaApi = page =>
   page.context().route(MEDIA_API_PATTERN, route => route.abort());
@@ -42,8 +43,7 @@ const unblockMediaApi = page => page.context().unroute(MEDIA_API_PATTERN);
 
 const signOut = async page => {
   await page.reload();
-  await openTab(page, 'More');
-  await getButton(page, 'Sign out').click();
+  await openFromMore(page, 'Sign out');
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await getButton(page, 'Sign in').waitFor();
 };

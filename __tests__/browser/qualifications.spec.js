@@ -5,11 +5,12 @@ import {
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getField,
   getRow,
   getText,
-  openTab,
+  openFromMore,
   signIn,
   test,
 } from '../support/browser.js';
@@ -20,8 +21,7 @@ const TITLE = 'Master Plumber';
 
 const openQualifications = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Web page').click();
+  await openFromMore(page, 'Web page');
   await getRow(page, 'Qualifications').click();
 };
 
@@ -50,9 +50,7 @@ test('a new qualification needs a document, and is Pending until staff verify it
   await getButton(page, 'Save').click();
   await expect(getQualificationRow(page, 'Pending')).toBeVisible();
 
-  await expect
-    .poll(() => account.queryRecords('qualifications'))
-    .toHaveLength(1);
+  await expectRecords(account, 'qualifications').toHaveLength(1);
   const [{ id, documentKey }] = await account.queryRecords('qualifications');
   await expectFileCount(account, documentKey, 1);
   const { version } = await viewQualification(account.context, id);

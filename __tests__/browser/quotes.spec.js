@@ -6,24 +6,26 @@ import {
   getPageUrl,
 } from '../support/billing.js';
 import {
-  confirmAction,
   expectValidPage,
-  openFromMore,
   runCommandsWithoutGateways,
-  submitSheet,
   waitForEmailedLink,
 } from '../support/billingBrowser.js';
 import {
+  confirmAction,
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getDetailValue,
   getField,
   getText,
-  openTab,
+  openFromMore,
+  recordOpenedUrls,
   signIn,
+  submitSheet,
   test,
 } from '../support/browser.js';
+import { openContact } from '../support/contacts.js';
 
 const openQuote = async (page, account) => {
   await signIn(page, account);
@@ -33,8 +35,7 @@ const openQuote = async (page, account) => {
 
 const openLead = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'Leads and Customers');
-  await getButton(page, /^Sample Lead/).click();
+  await openContact(page, 'Sample Lead');
 };
 
 test('acceptance check 4: two library items at 8% tax total $266.00', async ({
@@ -205,7 +206,7 @@ test('deleting a draft returns to the list', async ({ page, account }) => {
   await openQuote(page, account);
   await confirmAction(page, 'Delete draft', 'Delete');
   await expect(getText(page, 'No quotes yet')).toBeVisible();
-  await expect.poll(() => account.queryRecords('quotes')).toEqual([]);
+  await expectRecords(account, 'quotes').toEqual([]);
 });
 
 test('with no SMS gateway, Send by SMS opens Messages with the link', async ({
@@ -214,20 +215,18 @@ test('with no SMS gateway, Send by SMS opens Messages with the link', async ({
 }) => {
   const { id } = await createDraftQuote(account);
   await runCommandsWithoutGateways(page, account);
-  await page.addInitScript(() => {
-    window.open = url => Object.assign(window, { openedUrl: url });
-  });
+  const openedUrls = await recordOpenedUrls(page);
   await openQuote(page, account);
   await page.getByRole('radio', { name: 'SMS' }).click();
   await getButton(page, 'Send by SMS').click();
 
-  const openedUrl = await page.waitForFunction(() => window.openedUrl);
+  await expect.poll(() => openedUrls).toHaveLength(1);
   const quoteUrl = getPageUrl(
     account,
     'quote',
     await account.getRecord('quotes', id),
   );
-  expect(decodeURIComponent(await openedUrl.jsonValue())).toMatch(
+  expect(decodeURIComponent(openedUrls[0])).toMatch(
     new RegExp(`^sms:\\+13035550142.*${quoteUrl}$`),
   );
 });

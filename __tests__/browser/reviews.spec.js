@@ -4,9 +4,11 @@ import { OFFLINE_MESSAGE } from '../../functions/domain/errors.js';
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getText,
-  openTab,
+  openFromMore,
+  recordOpenedUrls,
   signIn,
   test,
 } from '../support/browser.js';
@@ -18,8 +20,7 @@ const REVIEW = { rating: 2, text: 'Ran late', displayName: 'A. S.' };
 
 const openReviews = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Reviews').click();
+  await openFromMore(page, 'Reviews');
 };
 
 const submitReviewForm = async page => {
@@ -101,10 +102,10 @@ test('a job shows that its review request was not delivered', async ({
 });
 
 test.describe('with a text to send', () => {
+  let openedUrls;
+
   const expectMessageStatus = (account, status) =>
-    expect
-      .poll(() => account.queryRecords('messages'))
-      .toMatchObject([{ status }]);
+    expectRecords(account, 'messages').toMatchObject([{ status }]);
 
   test.beforeEach(async ({ page, account }) => {
     const { contactId } = await createFinishedJob(account);
@@ -116,6 +117,7 @@ test.describe('with a text to send', () => {
       status: 'manual',
       manualText: 'Your invoice',
     });
+    openedUrls = await recordOpenedUrls(page);
     await signIn(page, account);
   });
 
@@ -123,11 +125,6 @@ test.describe('with a text to send', () => {
     page,
     account,
   }) => {
-    const openedUrls = [];
-    await page.exposeFunction('recordUrl', url => openedUrls.push(url));
-    await page.evaluate(() => {
-      window.open = window.recordUrl;
-    });
     await getButton(page, 'Text this').waitFor();
     await expectNoAxeViolations(page);
     await getButton(page, 'Text this').click();

@@ -1,14 +1,12 @@
-import {
-  openFromMore,
-  runCommandsWithoutGateways,
-  submitSheet,
-} from '../support/billingBrowser.js';
+import { runCommandsWithoutGateways } from '../support/billingBrowser.js';
 import {
   expect,
   expectNoAxeViolations,
   getButton,
   getText,
+  openFromMore,
   signIn,
+  submitSheet,
   test,
 } from '../support/browser.js';
 

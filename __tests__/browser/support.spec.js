@@ -5,7 +5,7 @@ import {
   getButton,
   getField,
   getText,
-  openTab,
+  openFromMore,
   signIn,
   test,
 } from '../support/browser.js';
@@ -14,8 +14,7 @@ import { runStaffTool } from '../support/staffTool.js';
 
 const openMoreEntry = async (page, account, label) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, label).click();
+  await openFromMore(page, label);
 };
 
 const submitMessage = async (page, text) => {

@@ -1,19 +1,16 @@
 import { DAY_MS } from '../../functions/domain/dates.js';
 import {
   expect,
+  expectRecords,
   getButton,
   getField,
   getRow,
   openTab,
+  recordOpenedUrls,
   signIn,
   test,
 } from '../support/browser.js';
-import {
-  INES,
-  expectRecords,
-  recordOpenedUrls,
-  signInAndFill,
-} from '../support/contacts.js';
+import { INES, signInAndFill } from '../support/contacts.js';
 
 /** Returns the number of taps that the page received during `performTask`. */
 const countTaps = async (page, performTask) => {

@@ -12,15 +12,15 @@ import {
   getField,
   getRow,
   getText,
-  openTab,
+  openFromMore,
   signIn,
   test,
 } from '../support/browser.js';
+import { pickPhotos } from '../support/photoFlows.js';
 
 const openWebPage = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Web page').click();
+  await openFromMore(page, 'Web page');
   await getButton(page, 'Preview').waitFor();
 };
 
@@ -102,11 +102,7 @@ test('a chosen cover is served to visitors', async ({
   await account.runCommand('publishPage');
   await openWebPage(page, account);
   await getRow(page, 'Logo and cover').click();
-  const buffer = await renderPicture('cover');
-  page.once('filechooser', chooser =>
-    chooser.setFiles({ name: 'cover.jpg', mimeType: 'image/jpeg', buffer }),
-  );
-  await getButton(page, 'Library: cover').click();
+  await pickPhotos(page, 'Library: cover', [await renderPicture('cover')]);
   await getButton(page, 'Remove cover').waitFor();
   await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();

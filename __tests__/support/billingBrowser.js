@@ -1,36 +1,8 @@
 import { HtmlValidate } from 'html-validate';
 import { runCommand } from '../../functions/features/commands/runCommand.js';
 import { fetchText } from './billing.js';
-import {
-  expect,
-  expectNoAxeViolations,
-  getButton,
-  getField,
-  openTab,
-} from './browser.js';
+import { expect, expectNoAxeViolations } from './browser.js';
 import { fetchMessagesTo } from './stackContext.js';
-
-export const openFromMore = async (page, name) => {
-  await openTab(page, 'More');
-  await getButton(page, name).click();
-};
-
-/** Opens the dialog or sheet behind `buttonName`, checks it with axe and confirms it. */
-export const confirmAction = async (page, buttonName, confirmName) => {
-  await getButton(page, buttonName).click();
-  const confirmButton = getButton(page.getByRole('dialog'), confirmName);
-  await confirmButton.click({ trial: true });
-  await expectNoAxeViolations(page);
-  await confirmButton.click();
-};
-
-export const submitSheet = async (page, textByLabel, buttonName = 'Save') => {
-  const sheet = page.getByRole('dialog');
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await getField(sheet, label).fill(text);
-  }
-  await getButton(sheet, buttonName).click();
-};
 
 /** Waits for a caught email to `recipient` whose subject starts with `prefix`, and returns its link. */
 export const waitForEmailedLink = async (recipient, prefix) => {

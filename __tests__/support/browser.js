@@ -67,6 +67,11 @@ export const getDetailValue = (page, label) =>
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+export const openFromMore = async (page, name) => {
+  await openTab(page, 'More');
+  await getButton(page, name).click();
+};
+
 export const submitSignIn = async (page, { email, password }) => {
   await getField(page, 'Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -89,4 +94,33 @@ export const expectNoAxeViolations = async page => {
       html: nodes.map(node => node.html),
     })),
   ).toEqual([]);
+};
+
+/** Opens the dialog or sheet behind `buttonName`, checks it with axe and confirms it. */
+export const confirmAction = async (page, buttonName, confirmName) => {
+  await getButton(page, buttonName).click();
+  const confirmButton = getButton(page.getByRole('dialog'), confirmName);
+  await confirmButton.click({ trial: true });
+  await expectNoAxeViolations(page);
+  await confirmButton.click();
+};
+
+export const submitSheet = async (page, textByLabel, buttonName = 'Save') => {
+  const sheet = page.getByRole('dialog');
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await getField(sheet, label).fill(text);
+  }
+  await getButton(sheet, buttonName).click();
+};
+
+/** Polls the server's live records of `collection`. */
+export const expectRecords = (account, collection) =>
+  expect.poll(() => account.queryRecords(collection));
+
+/** Returns a live array of the URLs that the app hands to other apps. Call it before the page loads. */
+export const recordOpenedUrls = async page => {
+  const urls = [];
+  await page.exposeFunction('recordOpenedUrl', url => urls.push(url));
+  await page.addInitScript('window.open = url => window.recordOpenedUrl(url)');
+  return urls;
 };

@@ -1,11 +1,4 @@
-import {
-  expect,
-  getButton,
-  getField,
-  getRow,
-  openTab,
-  signIn,
-} from './browser.js';
+import { getButton, getField, getRow, openTab, signIn } from './browser.js';
 
 export const INES = { name: 'Ines Vale', phone: '(303) 555-0142' };
 
@@ -25,16 +18,4 @@ export const addNote = async (page, body) => {
   await getButton(page, 'Add note').click();
   await getField(page, 'Note').fill(body);
   await getButton(page, 'Save').click();
-};
-
-/** Polls the server's live records of `collection`. */
-export const expectRecords = (account, collection) =>
-  expect.poll(() => account.queryRecords(collection));
-
-/** Returns a live array of the URLs that the app hands to other apps. Call it before the page loads. */
-export const recordOpenedUrls = async page => {
-  const urls = [];
-  await page.exposeFunction('recordOpenedUrl', url => urls.push(url));
-  await page.addInitScript('window.open = url => window.recordOpenedUrl(url)');
-  return urls;
 };

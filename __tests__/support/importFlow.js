@@ -1,9 +1,8 @@
-import { getButton, openTab, signIn } from './browser.js';
+import { getButton, openFromMore, signIn } from './browser.js';
 
 export const openImportExport = async (page, account) => {
   await signIn(page, account);
-  await openTab(page, 'More');
-  await getButton(page, 'Import and export').click();
+  await openFromMore(page, 'Import and export');
 };
 
 export const openFileChooser = async page => {

@@ -1,10 +1,10 @@
-import { getButton, getRow, openTab } from './browser.js';
+import { getButton, getRow } from './browser.js';
+import { openContact } from './contacts.js';
 import { createJpeg } from './testImages.js';
 
 /** Opens the job of `createFinishedJob` from its customer. */
 export const openFinishedJob = async page => {
-  await openTab(page, 'Leads and Customers');
-  await getRow(page, 'Avery Sample').click();
+  await openContact(page, 'Avery Sample');
   await getRow(page, 'Replace faucet').click();
   await page.getByRole('heading', { name: 'Photos' }).waitFor();
 };
