@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { AccountReader } from '../functions/db/AccountReader.js';
 import { runAccountTransaction } from '../functions/db/accountTransaction.js';
 import { splitIntoBatches } from '../functions/domain/arrays.js';
+import { buildMediaKey } from '../functions/domain/media.js';
 import { createAccount } from '../functions/features/accounts/createAccount.js';
 import { runCommand } from '../functions/features/commands/runCommand.js';
+import { storeImage } from '../functions/features/media/imageStorage.js';
 import { HOST } from './addresses.js';
 
 const BATCH_SIZE = 500;
@@ -51,6 +53,16 @@ class AccountDriver extends AccountReader {
       await transaction.getRecord(collection, id);
       return transaction.updateRecord(collection, id, fields);
     });
+  }
+
+  updateAccount(fields) {
+    return this.updateRecord('accounts', this.accountId, fields);
+  }
+
+  /** Stores `buffer` under a new media key and returns `{key, width, height}`. */
+  async storeImage(purpose, buffer) {
+    const key = buildMediaKey(this.accountId, purpose, randomUUID());
+    return { key, ...(await storeImage(this.context, key, buffer)) };
   }
 
   runCommand(name, input = {}, requestId = randomUUID()) {

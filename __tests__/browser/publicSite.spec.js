@@ -39,7 +39,7 @@ test('an empty business with an unbreakable name, the root page and the 404 pass
   page,
   account,
 }) => {
-  await account.updateRecord('accounts', account.accountId, {
+  await account.updateAccount({
     businessName: 'W'.repeat(120),
   });
   await publishPage(account);

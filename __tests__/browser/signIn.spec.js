@@ -14,7 +14,7 @@ import { fetchMessagesTo } from '../support/stackContext.js';
 const INACTIVE_MESSAGE = 'This account is not active; contact support';
 
 const deactivateAccount = account =>
-  account.updateRecord('accounts', account.accountId, { status: 'inactive' });
+  account.updateAccount({ status: 'inactive' });
 
 test('a wrong password is refused', async ({ page, account }) => {
   await page.goto('/');

@@ -24,7 +24,7 @@ test('every account command refuses a signed-out caller', () =>
 
 test('every account command refuses an inactive account', async () => {
   const account = await server.createAccount();
-  await account.updateRecord('accounts', account.accountId, {
+  await account.updateAccount({
     status: 'inactive',
   });
   await expectAllCommandsRefused(account.accountId, 'permission-denied');

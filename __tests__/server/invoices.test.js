@@ -66,7 +66,7 @@ describe('completing a job', () => {
 
   test("the invoice keeps the quote's tax rate", async () => {
     const job = await createQuotedJob(account);
-    await account.updateRecord('accounts', account.accountId, {
+    await account.updateAccount({
       taxRatePct: 10,
     });
     await completeJob(job);

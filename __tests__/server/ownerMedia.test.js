@@ -134,7 +134,7 @@ describe.each(OPERATIONS)('%s', (name, runOperation) => {
   });
 
   test('refuses an inactive account', async () => {
-    await account.updateRecord('accounts', account.accountId, {
+    await account.updateAccount({
       status: 'inactive',
     });
     await expect(runOperation()).rejects.toThrow('This account is not active');

@@ -41,8 +41,7 @@ const reloadInvoice = () => account.getRecord('invoices', invoice.id);
 const isConnected = async () =>
   (await account.getRecord('accounts', account.accountId)).paymentsConnected;
 
-const deactivateAccount = () =>
-  account.updateRecord('accounts', account.accountId, { status: 'inactive' });
+const deactivateAccount = () => account.updateAccount({ status: 'inactive' });
 
 const openCheckout = async () =>
   (await postForm(invoiceUrl)).headers.get('Location');

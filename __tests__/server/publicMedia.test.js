@@ -163,7 +163,7 @@ describe('with a published post', () => {
     [
       'the account is deactivated',
       () =>
-        account.updateRecord('accounts', account.accountId, {
+        account.updateAccount({
           status: 'inactive',
         }),
     ],

@@ -113,7 +113,7 @@ test('markup in a quote stays text', async () => {
 
 test("an inactive account's quote cannot be accepted", async () => {
   const quote = await createSentQuote(account);
-  await account.updateRecord('accounts', account.accountId, {
+  await account.updateAccount({
     status: 'inactive',
   });
   expect((await postAnswer(quote, 'accepted')).status).toBe(404);

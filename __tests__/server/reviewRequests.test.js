@@ -129,10 +129,7 @@ test.each([
   ...[
     ['requests are turned off', { autoReviewRequest: false }],
     ['the account is deactivated', { status: 'inactive' }],
-  ].map(([name, fields]) => [
-    name,
-    () => account.updateRecord('accounts', account.accountId, fields),
-  ]),
+  ].map(([name, fields]) => [name, () => account.updateAccount(fields)]),
 ])('a waiting request is cancelled when %s', async (name, change) => {
   await completeJob();
   await change();

@@ -36,7 +36,7 @@ test.each([
   '%s changes the status from %s to %s',
   async (command, status, expectedStatus) => {
     const account = await createAccountDriver(stackContext);
-    await account.updateRecord('accounts', account.accountId, { status });
+    await account.updateAccount({ status });
     await runStaffTool('accounts', command, account.email);
     expect(
       (await account.getRecord('accounts', account.accountId)).status,

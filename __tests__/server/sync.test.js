@@ -80,7 +80,7 @@ test('a parked edit applies on retry once its cause is gone', async () => {
 
 test('an inactive account pauses the replay and keeps the edits', async () => {
   await addNote(phone, 'kept');
-  await account.updateRecord('accounts', account.accountId, {
+  await account.updateAccount({
     status: 'inactive',
   });
   await phone.synchronize();

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { renderPicture } from '../../dev/seed/pictures/renderPicture.js';
 import { openWeekdays } from '../../dev/seed/seedSchedule.js';
 import { DAY_MS, getLocalDate } from '../../functions/domain/dates.js';
-import { buildMediaKey } from '../../functions/domain/media.js';
 import {
   EMPTY_REVIEW_SUMMARY,
   getReviewRequestId,
@@ -11,7 +10,6 @@ import {
 } from '../../functions/domain/reviews.js';
 import { buildSlug } from '../../functions/domain/text.js';
 import { updatePostSummary } from '../../functions/features/broadcasts/postSummary.js';
-import { storeImage } from '../../functions/features/media/imageStorage.js';
 
 const FIRST_INSTANT = Date.UTC(2020, 0, 1, 18);
 
@@ -30,11 +28,8 @@ export const publishPage = async (account, fields = {}) => {
 };
 
 /** Returns `{key, width, height}`. The default image is a sample picture. */
-export const storeSiteImage = async (account, purpose, buffer) => {
-  const key = buildMediaKey(account.accountId, purpose, randomUUID());
-  const image = buffer ?? (await renderPicture('sink', 'after'));
-  return { key, ...(await storeImage(account.context, key, image)) };
-};
+export const storeSiteImage = async (account, purpose, buffer) =>
+  account.storeImage(purpose, buffer ?? (await renderPicture('sink')));
 
 /** Publishes one post for each item of `fieldsList`, oldest first, and returns them. */
 export const createPosts = (account, fieldsList) =>

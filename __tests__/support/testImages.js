@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { buildMediaKey } from '../../functions/domain/media.js';
-import { storeImage } from '../../functions/features/media/imageStorage.js';
 
 /** Returns a sharp pipeline of one color. */
 export const createCanvas = (width, height, background = 'teal') =>
@@ -46,8 +43,10 @@ export const inspectCameraPhoto = async bytes => {
 
 /** Stores `bytes`, or a plain JPEG, under a new key and returns the key. */
 export const storeTestImage = async (account, purpose, bytes = null) => {
-  const key = buildMediaKey(account.accountId, purpose, randomUUID());
-  await storeImage(account.context, key, bytes ?? (await createJpeg()));
+  const { key } = await account.storeImage(
+    purpose,
+    bytes ?? (await createJpeg()),
+  );
   return key;
 };
 

@@ -32,7 +32,7 @@ export const seedAccounts = async () => {
 
   await createLogin('empty', 'Sample Painting');
   const inactive = await createLogin('inactive', 'Sample Roofing');
-  await inactive.updateRecord('accounts', inactive.accountId, {
+  await inactive.updateAccount({
     status: 'inactive',
   });
   await seedSampleBusiness(await createLogin('sample', 'Sample Plumbing'));

@@ -128,7 +128,7 @@ const seedInvoice = async (account, { service, quantities, paidShare }) => {
 
 /** Creates a line-item library, a draft and a sent quote, and a paid, an overdue and an open invoice. */
 export const seedBilling = async account => {
-  await account.updateRecord('accounts', account.accountId, {
+  await account.updateAccount({
     taxRatePct: TAX_RATE_PCT,
   });
   await account.createRecords('lineItems', Object.values(LINE_ITEMS));

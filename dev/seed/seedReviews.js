@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import {
   HOUR_MS,
   addDays,
   getLocalDate,
 } from '../../functions/domain/dates.js';
-import { buildMediaKey } from '../../functions/domain/media.js';
 import { getReviewRequestId } from '../../functions/domain/reviews.js';
-import { storeImage } from '../../functions/features/media/imageStorage.js';
 import { submitReview } from '../../functions/features/reviews/saveReview.js';
 import { renderPicture } from './pictures/renderPicture.js';
 
@@ -52,14 +49,8 @@ export const createReview = async (account, job, fields) => {
 };
 
 const seedLicense = async account => {
-  const documentKey = buildMediaKey(
-    account.accountId,
+  const { key: documentKey } = await account.storeImage(
     'qualification',
-    randomUUID(),
-  );
-  await storeImage(
-    account.context,
-    documentKey,
     await renderPicture('license'),
   );
   const today = getLocalDate(account.context.getNow(), account.timezone);

@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { buildMediaKey } from '../../functions/domain/media.js';
-import { storeImage } from '../../functions/features/media/imageStorage.js';
 import { renderPicture } from './pictures/renderPicture.js';
 
 const PAGE_TEXT = {
@@ -39,19 +36,11 @@ const POSTS_BY_SERVICE = {
   },
 };
 
-const storePicture = async (account, purpose, pictureName, kind) => {
-  const key = buildMediaKey(account.accountId, purpose, randomUUID());
-  const picture = await renderPicture(pictureName, kind);
-  return { key, ...(await storeImage(account.context, key, picture)) };
-};
-
 /** Stores the `kind` (before or after) state of a picture as a photo of `job`, and returns the record. */
 export const createJobPhoto = async (account, job, pictureName, kind) => {
-  const { key, ...size } = await storePicture(
-    account,
+  const { key, ...size } = await account.storeImage(
     'photo',
-    pictureName,
-    kind,
+    await renderPicture(pictureName, kind),
   );
   return account.createRecord('photos', {
     jobId: job.id,
@@ -82,8 +71,8 @@ const seedPost = async (account, job) => {
 /** Fills in and publishes the page, with a post for each completed job of `seedContacts`. */
 export const seedWebsite = async account => {
   const [logo, cover, completedJobs] = await Promise.all([
-    storePicture(account, 'logo', 'logo'),
-    storePicture(account, 'cover', 'cover'),
+    account.storeImage('logo', await renderPicture('logo')),
+    account.storeImage('cover', await renderPicture('cover')),
     account.listRecordsBy('jobs', 'status', 'completed'),
   ]);
   await account.updateRecord('businessPages', account.accountId, {

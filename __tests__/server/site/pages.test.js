@@ -147,7 +147,7 @@ describe('the business page', () => {
   });
 
   test('renders when the owner has written malformed values', async () => {
-    await account.updateRecord('accounts', account.accountId, {
+    await account.updateAccount({
       timezone: 'Not/AZone',
       businessName: '🔧',
     });

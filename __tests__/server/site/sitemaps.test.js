@@ -64,7 +64,7 @@ test('lastmod does not move with what the page does not show', async () => {
   const publishedAt = server.now;
   server.now += DAY_MS;
 
-  await account.updateRecord('accounts', account.accountId, { taxRatePct: 8 });
+  await account.updateAccount({ taxRatePct: 8 });
   await publishPage(account, { googleReviewUrl: 'https://g.page/r/sample' });
   await account.createRecord('qualifications', { title: 'Pending license' });
 

@@ -53,7 +53,7 @@ describe.each([
   [
     'an inactive business',
     () =>
-      account.updateRecord('accounts', account.accountId, {
+      account.updateAccount({
         status: 'inactive',
       }),
   ],

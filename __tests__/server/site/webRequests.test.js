@@ -196,7 +196,7 @@ test('another account’s contact is never matched', async () => {
 
 test('a request is kept when the account goes inactive before it is attached', async () => {
   await sendForm(OTTO);
-  await account.updateRecord('accounts', account.accountId, {
+  await account.updateAccount({
     status: 'inactive',
   });
 
