@@ -1,8 +1,8 @@
-import { HtmlValidate } from 'html-validate';
 import { DAY_MS, HOUR_MS, addDays } from '../../functions/domain/dates.js';
 import { attachDueSubmissions } from '../../functions/features/webRequests/attachSubmission.js';
 import { HOURLY_LIMIT_PER_BUSINESS } from '../../functions/site/visitorForm.js';
 import { countReads } from '../support/countReads.js';
+import { listHtmlErrors } from '../support/htmlErrors.js';
 import { buildRange, openMondayBookings } from '../support/schedule.js';
 import { fetchPage } from '../support/siteClient.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -176,11 +176,7 @@ test('every state of the page is valid HTML', async () => {
   await blockAllSlots();
   pages.push(await fetchBookingPage(), await postBooking());
 
-  const validator = new HtmlValidate({
-    extends: ['html-validate:recommended'],
-  });
   for (const { body } of pages) {
-    const { results } = await validator.validateString(body);
-    expect(results.flatMap(result => result.messages)).toEqual([]);
+    expect(await listHtmlErrors(body)).toEqual([]);
   }
 });

@@ -1,4 +1,5 @@
 import { getBusinessPage } from '../support/broadcastFixtures.js';
+import { fetchPage } from '../support/siteClient.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -8,22 +9,21 @@ beforeEach(async () => {
   account = await server.createAccount();
 });
 
-const fetchPage = slug =>
-  fetch(`${server.siteUrl}/${slug}`, { redirect: 'manual' });
+const fetchBusinessPage = slug => fetchPage(`${server.siteUrl}/${slug}`);
 
 const changeSlug = (driver, slug) => driver.runCommand('changeSlug', { slug });
 
 describe('publishing', () => {
   test("a new account's page is public only after publishPage", async () => {
-    expect((await fetchPage(account.slug)).status).toBe(404);
+    expect((await fetchBusinessPage(account.slug)).status).toBe(404);
     await account.runCommand('publishPage');
-    expect((await fetchPage(account.slug)).status).toBe(200);
+    expect((await fetchBusinessPage(account.slug)).status).toBe(200);
   });
 
   test('unpublishPage takes the page down', async () => {
     await account.runCommand('publishPage');
     await account.runCommand('unpublishPage');
-    expect((await fetchPage(account.slug)).status).toBe(404);
+    expect((await fetchBusinessPage(account.slug)).status).toBe(404);
   });
 
   test("publishPage ignores another account's id", async () => {
@@ -42,7 +42,7 @@ describe('changeSlug', () => {
   test('redirects the old slug', async () => {
     await account.runCommand('publishPage');
     await changeSlug(account, 'golden-drains');
-    const response = await fetchPage(account.slug);
+    const response = await fetchBusinessPage(account.slug);
     expect(response.status).toBe(301);
     expect(response.headers.get('location')).toMatch(/\/golden-drains$/);
   });

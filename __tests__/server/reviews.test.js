@@ -1,5 +1,5 @@
 import { load } from 'cheerio';
-import { HtmlValidate } from 'html-validate';
+import { listHtmlErrors } from '../support/htmlErrors.js';
 import { createReviewUrl } from '../support/reviewLink.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -80,14 +80,14 @@ test('markup in a review comes out as text', async () => {
 });
 
 test('the form, its errors and the thanks are valid HTML', async () => {
-  const validator = new HtmlValidate({ extends: ['html-validate:standard'] });
   for (const response of [
     await fetch(url),
     await postReview({ rating: '', displayName: '' }),
     await postReview(),
   ]) {
-    const { results } = await validator.validateString(await response.text());
-    expect(results.flatMap(result => result.messages)).toEqual([]);
+    expect(await listHtmlErrors(await response.text(), ['standard'])).toEqual(
+      [],
+    );
   }
 });
 

@@ -1,7 +1,7 @@
-import { HtmlValidate } from 'html-validate';
 import { runCommand } from '../../functions/features/commands/runCommand.js';
 import { fetchText } from './billing.js';
 import { expect, expectNoAxeViolations } from './browser.js';
+import { listHtmlErrors } from './htmlErrors.js';
 import { fetchMessagesTo } from './stackContext.js';
 
 /** Waits for a caught email to `recipient` whose subject starts with `prefix`, and returns its link. */
@@ -16,11 +16,7 @@ export const waitForEmailedLink = async (recipient, prefix) => {
 
 /** Runs html-validate and axe on `url`. axe needs a `page` that allows scripts. */
 export const expectValidPage = async (page, url) => {
-  const validator = new HtmlValidate({
-    extends: ['html-validate:recommended'],
-  });
-  const { results } = await validator.validateString(await fetchText(url));
-  expect(results.flatMap(({ messages }) => messages)).toEqual([]);
+  expect(await listHtmlErrors(await fetchText(url))).toEqual([]);
   await page.goto(url);
   await expectNoAxeViolations(page);
 };

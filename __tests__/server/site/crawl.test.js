@@ -1,6 +1,6 @@
 import { get } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
-import { HtmlValidate } from 'html-validate';
+import { listHtmlErrors } from '../../support/htmlErrors.js';
 import {
   fetchPage,
   fetchSitemapUrls,
@@ -19,13 +19,6 @@ import {
 import { setUpTestServer } from '../../support/testServer.js';
 
 const server = setUpTestServer();
-const validator = new HtmlValidate({
-  extends: [
-    'html-validate:standard',
-    'html-validate:a11y',
-    'html-validate:document',
-  ],
-});
 
 const getCanonicalUrl = ({ $ }) => $('link[rel=canonical]').attr('href');
 
@@ -45,10 +38,10 @@ const crawlSite = async ({ slug }) => {
   return pages;
 };
 
-const listHtmlErrors = async ({ url, body }) =>
-  (await validator.validateString(body)).results.flatMap(({ messages }) =>
-    messages.map(({ message }) => `${url}: ${message}`),
-  );
+const listPageErrors = async ({ url, body }) => {
+  const messages = await listHtmlErrors(body, ['standard', 'a11y', 'document']);
+  return messages.map(message => `${url}: ${message}`);
+};
 
 describe.each([
   ['a full business', account => createFullSite(account, 10)],
@@ -138,7 +131,7 @@ describe.each([
     ]);
 
     const errors = await Promise.all(
-      [...pages, ...unlinkedPages].map(listHtmlErrors),
+      [...pages, ...unlinkedPages].map(listPageErrors),
     );
 
     expect(errors.flat()).toEqual([]);
