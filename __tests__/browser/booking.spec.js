@@ -92,7 +92,17 @@ test('acceptance check 6: the slot of a job is not offered', async ({
   ]);
 });
 
-test('Availability refuses a short slot, then saves hours copied to each weekday', async ({
+test('Availability refuses a short slot', async ({ page, account }) => {
+  await signIn(page, account);
+  await openFromMore(page, 'Availability');
+  await getField(page, 'Slot length').fill('20');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Enter 30 to 240 minutes')).toBeVisible();
+  await expectNoAxeViolations(page);
+});
+
+test('Availability saves hours copied to each weekday', async ({
   page,
   account,
 }) => {
@@ -107,12 +117,8 @@ test('Availability refuses a short slot, then saves hours copied to each weekday
   );
   await getButton(page, 'Copy to all open days').click();
   await getField(page, 'Buffer').fill('15');
-  await getField(page, 'Slot length').fill('20');
-  await getButton(page, 'Save').click();
-  await expect(getText(page, 'Enter 30 to 240 minutes')).toBeVisible();
-  await expectNoAxeViolations(page);
-
   await getField(page, 'Slot length').fill('90');
+  await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();
   await expect
     .poll(() => account.listRecordsBy('availability', 'closed', false))

@@ -57,6 +57,14 @@ const expectSyncedJob = (account, fields) =>
     expect.objectContaining(fields),
   );
 
+test('a new job needs a customer', async ({ page, account }) => {
+  await signIn(page, account);
+  await getButton(page, 'New job').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Choose who the job is for')).toBeVisible();
+});
+
 test("a new job takes one of the contact's addresses and wins the lead", async ({
   page,
   account,
@@ -67,8 +75,6 @@ test("a new job takes one of the contact's addresses and wins the lead", async (
   await openCalendar(page, account);
   await expectNoAxeViolations(page);
   await getButton(page, 'New job').click();
-  await getButton(page, 'Save').click();
-  await expect(getText(page, 'Choose who the job is for')).toBeVisible();
 
   await getButton(page, 'Customer: Choose').click();
   await page

@@ -19,10 +19,15 @@ test.beforeEach(async ({ page, account }) => {
   await openFromMore(page, 'Line items');
 });
 
-test('a library item is edited, then deleted', async ({ page, account }) => {
+test('a library item can be edited', async ({ page }) => {
   await getButton(page, /^Labor/).click();
   await submitSheet(page, { 'Unit price': '95', Unit: 'hour' });
-  await getButton(page, 'Labor $95.00 / hour').click();
+
+  await expect(getButton(page, 'Labor $95.00 / hour')).toBeVisible();
+});
+
+test('a library item can be deleted', async ({ page, account }) => {
+  await getButton(page, /^Labor/).click();
   await getButton(page, 'Delete line item').click();
   await expect(getText(page, 'No line items yet')).toBeVisible();
   await expectNoAxeViolations(page);

@@ -12,7 +12,7 @@ import { createFullSite, publishPage } from '../support/siteContent.js';
 
 const SITE_URL = getUrl('site');
 
-const expectNoSidewaysScroll = async page =>
+const expectNoHorizontalScroll = async page =>
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(
     page.viewportSize().width,
   );
@@ -30,7 +30,7 @@ for (const width of [320, 1280]) {
     for (const url of urls) {
       await page.goto(url);
       await expectNoAxeViolations(page);
-      await expectNoSidewaysScroll(page);
+      await expectNoHorizontalScroll(page);
     }
   });
 }
@@ -47,7 +47,7 @@ test('an empty business with an unbreakable name, the root page and the 404 pass
   for (const path of [account.slug, `${account.slug}/reviews`, '', 'missing']) {
     await page.goto(`${SITE_URL}/${path}`);
     await expectNoAxeViolations(page);
-    await expectNoSidewaysScroll(page);
+    await expectNoHorizontalScroll(page);
   }
 });
 

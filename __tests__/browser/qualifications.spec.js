@@ -36,15 +36,23 @@ const pickDocument = async page => {
 const expectFileCount = (account, key, count) =>
   expect.poll(() => countStoredFiles(account, key)).toBe(count);
 
-test('a new qualification needs a document, and is Pending until staff verify it', async ({
-  page,
-  account,
-}) => {
+const startQualification = async (page, account) => {
   await openQualifications(page, account);
   await getButton(page, 'Add your first qualification').click();
   await getField(page, 'Title').fill(TITLE);
+};
+
+test('a new qualification needs a document', async ({ page, account }) => {
+  await startQualification(page, account);
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Add a photo of the document')).toBeVisible();
+});
+
+test('a new qualification is Pending until staff verify it', async ({
+  page,
+  account,
+}) => {
+  await startQualification(page, account);
   await pickDocument(page);
   await expectNoAxeViolations(page);
   await getButton(page, 'Save').click();

@@ -11,11 +11,13 @@ const PROPERTY_OPTIONS = { seed: 9, numRuns: 2000 };
 const convertToRadians = degrees => (degrees * Math.PI) / 180;
 
 const measureMeters = (from, to) => {
-  const haversine = degrees => Math.sin(convertToRadians(degrees) / 2) ** 2;
+  const computeHaversine = degrees =>
+    Math.sin(convertToRadians(degrees) / 2) ** 2;
   const parallelScale =
     Math.cos(convertToRadians(from.lat)) * Math.cos(convertToRadians(to.lat));
   const sum =
-    haversine(to.lat - from.lat) + parallelScale * haversine(to.lng - from.lng);
+    computeHaversine(to.lat - from.lat) +
+    parallelScale * computeHaversine(to.lng - from.lng);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(sum));
 };
 
