@@ -22,7 +22,7 @@ const expectNoteAndJobOnce = async page => {
   await expect(getRow(page, JOB_TITLE)).toHaveCount(1);
 };
 
-test('a lead comes in from the web page, and the Pro works it with no signal', async ({
+test('a lead comes in from the web page, and the Pro updates it offline', async ({
   page,
   context,
   visitorPage,

@@ -124,9 +124,7 @@ test.describe('the list', () => {
     await expectNoAxeViolations(page);
   });
 
-  test('catches up with a note deleted while it was covered', async ({
-    page,
-  }) => {
+  test('updates for a note deleted while it was covered', async ({ page }) => {
     await getField(page, 'Search').fill('4471');
     await getRow(page, 'Otto Vale').click();
     await getText(page, 'Prefers texts').click();

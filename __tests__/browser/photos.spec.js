@@ -57,9 +57,11 @@ test.beforeEach(async ({ page, account }) => {
 test('case O4: the phone uploads a camera photo upright at 1200 × 1600 without GPS', async ({
   page,
 }) => {
-  const uploading = page.waitForRequest(request => request.method() === 'PUT');
+  const requestPromise = page.waitForRequest(
+    request => request.method() === 'PUT',
+  );
   await pickPhotos(page, 'Camera: before photo', [await createCameraJpeg()]);
-  const bytes = (await uploading).postDataBuffer();
+  const bytes = (await requestPromise).postDataBuffer();
   expect(bytes.length).toBeLessThanOrEqual(1000000);
   expect(await inspectCameraPhoto(bytes)).toEqual({
     width: 1200,
@@ -138,7 +140,9 @@ test('an unsent photo waits while another account uses the phone', async ({
   await expectUploadCount(account, 1);
 });
 
-test('a file that is no photo is refused in plain words', async ({ page }) => {
+test('a file that is no photo is refused with a user message', async ({
+  page,
+}) => {
   await pickPhotos(page, 'Library: after photo', [Buffer.from('text')]);
   await expect(getText(page, "That photo couldn't be read")).toBeVisible();
 });

@@ -50,7 +50,7 @@ test('signing in offline shows the offline message and keeps the form', async ({
   await expect(getField(page, 'Email')).toHaveValue(account.email);
 });
 
-test('a restart with no signal stays signed in', async ({
+test('an offline restart stays signed in', async ({
   page,
   context,
   account,

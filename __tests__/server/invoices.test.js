@@ -23,10 +23,10 @@ const markComplete = (job, fields) =>
     ...fields,
   });
 
-const fireTrigger = job => handleJobChange(server.context, job.id, job);
+const runJobTrigger = job => handleJobChange(server.context, job.id, job);
 
 const completeJob = async (job, fields) =>
-  fireTrigger(await markComplete(job, fields));
+  runJobTrigger(await markComplete(job, fields));
 
 const listInvoices = () => account.queryRecords('invoices');
 
@@ -107,7 +107,7 @@ describe('completing a job', () => {
     while (jobs.length < 5) {
       jobs.push(await markComplete(await createQuotedJob(account)));
     }
-    await Promise.all(jobs.map(fireTrigger));
+    await Promise.all(jobs.map(runJobTrigger));
     const numbers = (await listInvoices()).map(({ number }) => number);
     expect(numbers.sort()).toEqual([42, 43, 44, 45, 46]);
   });
@@ -126,7 +126,7 @@ describe('completing a job', () => {
 
   test('case M7: a completion delivered twice makes one invoice', async () => {
     const job = await markComplete(await createQuotedJob(account));
-    await Promise.all([fireTrigger(job), fireTrigger(job)]);
+    await Promise.all([runJobTrigger(job), runJobTrigger(job)]);
     expect(await listInvoices()).toMatchObject([{ number: 1 }]);
   });
 

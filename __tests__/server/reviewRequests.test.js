@@ -138,7 +138,7 @@ test.each([
   expect((await getRequest()).status).toBe('cancelled');
 });
 
-test('a request cancelled by reopening goes after the next completion', async () => {
+test('a request cancelled by reopening is sent after the next completion', async () => {
   await completeJob();
   await reopenJob();
   await advanceHours(2);

@@ -11,9 +11,9 @@ export const openFinishedJob = async page => {
 
 /** Presses `buttonName` and picks `buffers`, or one plain JPEG. Returns the file chooser. */
 export const pickPhotos = async (page, buttonName, buffers = null) => {
-  const choosing = page.waitForEvent('filechooser');
+  const chooserPromise = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
-  const chooser = await choosing;
+  const chooser = await chooserPromise;
   await chooser.setFiles(
     (buffers ?? [await createJpeg()]).map((buffer, index) => ({
       name: `photo-${index}.jpg`,

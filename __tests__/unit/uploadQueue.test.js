@@ -101,7 +101,7 @@ test.each([
   ['a manual retry', () => queue.retryFailed().then(jest.runAllTimersAsync)],
   ['a reconnect', () => setOnline(false).then(() => setOnline(true))],
   ['a restart', () => startApp()],
-])('a failed upload goes again after %s', async (name, retry) => {
+])('a failed upload is retried after %s', async (name, retry) => {
   refuseUploads();
   await addPhoto();
   put.mockImplementation(acceptUpload);
@@ -120,7 +120,7 @@ test('a failed upload does not block the next', async () => {
   expect([...uploads.keys()]).toEqual([SECOND_KEY]);
 });
 
-test('losing the signal mid-upload leaves the photo waiting', async () => {
+test('losing the connection mid-upload leaves the photo waiting', async () => {
   const failUpload = suspendNextUpload();
   await addPhoto();
   await setOnline(false);
@@ -176,9 +176,9 @@ test('clearing the cache keeps photos that are not uploaded', async () => {
 
 describe('waitForUploads', () => {
   const settleWait = async () => {
-    const settling = Promise.allSettled([queue.waitForUploads([KEY])]);
+    const resultsPromise = Promise.allSettled([queue.waitForUploads([KEY])]);
     await jest.runAllTimersAsync();
-    return (await settling)[0];
+    return (await resultsPromise)[0];
   };
 
   beforeEach(async () => {

@@ -28,8 +28,11 @@ export const renderPublicPage = (
     parent,
     { name, path },
   ]
-    .filter(crumb => crumb?.name)
-    .map(crumb => ({ name: crumb.name, url: `${business.url}${crumb.path}` }));
+    .filter(breadcrumb => breadcrumb?.name)
+    .map(breadcrumb => ({
+      name: breadcrumb.name,
+      url: `${business.url}${breadcrumb.path}`,
+    }));
   const sourcePath = path.split('?')[0] || '/';
 
   renderPage(response, template, {

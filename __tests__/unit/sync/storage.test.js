@@ -34,7 +34,7 @@ test('case O1: an offline note stays pending across a restart, then syncs once',
   expect(server.listDocuments('notes')).toHaveLength(1);
 });
 
-test('case O3: full storage refuses an edit in plain words and keeps the queue', async () => {
+test('case O3: full storage refuses an edit with a user message and keeps the queue', async () => {
   await addNote('first');
   phone.isStorageFull = true;
   await expect(addNote('second')).rejects.toThrow(

@@ -36,7 +36,7 @@ const UNIT = /(?:\b(?:apartment|apt|unit|suite|lot)\b\.?\s*#?|#)\s*\w+/gi;
 // Captures 12 and the street in "12 Oak St", "12B Oak St", "12-14 Oak St" and "12 1/2 Oak St".
 const NUMBERED_STREET = /\b(\d+)(?:-?[a-z]|-\d+| 1\/2)?\s+(.+)/i;
 const ZIP_CODE = /\b[a-z]{2},? \d{5}(?:-\d{4})?(?=,|$)/i;
-const NUMBER_TAIL = `(?:[a-z] )?(?:${buildAlternation(DIRECTIONS.flat())} ?)?`;
+const HOUSE_NUMBER_SUFFIX = `(?:[a-z] )?(?:${buildAlternation(DIRECTIONS.flat())} ?)?`;
 
 const isInGroups = (groups, word) => groups.some(group => group.includes(word));
 
@@ -112,7 +112,12 @@ const listStreetPatterns = ({ houseNumber, words, nameWords, streetType }) => {
   if (houseNumber) {
     const name = nameWords.map(buildSpellingPattern);
     patterns.push(
-      buildPhrasePattern(houseNumber, NUMBER_TAIL, ...name, `(?:${type})?`),
+      buildPhrasePattern(
+        houseNumber,
+        HOUSE_NUMBER_SUFFIX,
+        ...name,
+        `(?:${type})?`,
+      ),
     );
   }
   if (streetType) {

@@ -17,7 +17,7 @@ const AMBIGUOUS_NAMES = splitWords(
 // Chinese, Japanese, Korean and Thai text has no space after a name.
 const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]/;
 // A possessive, a plural, or the digits of an email address.
-const NAME_ENDING = '(?:e?s|\\d+)?';
+const NAME_SUFFIX = '(?:e?s|\\d+)?';
 const MIDDLE_INITIAL = '(?:[a-z] )?';
 
 const markInitial = letter => `${letter}initial`;
@@ -26,7 +26,7 @@ const markInitial = letter => `${letter}initial`;
 export const markAmbiguousInitials = text =>
   text.replace(/\b[ai](?=\.\s*\p{L}{2})/giu, markInitial);
 
-const removeRemarks = name => name.replace(/\(.*?\)/g, ' ');
+const removeParentheticals = name => name.replace(/\(.*?\)/g, ' ');
 
 const isSignificantWord = word => word.length > 1 && word !== 'and';
 
@@ -52,15 +52,15 @@ const listPairPatterns = (leadingWord, words) => {
   const other = buildAlternation(otherWords);
   const initial = leadingWord[0].replace(/[ai]/, markInitial);
   return [
-    buildPhrasePattern(leading, MIDDLE_INITIAL + other + NAME_ENDING),
-    buildPhrasePattern(other, leading + NAME_ENDING),
-    buildPhrasePattern(`${initial} ${other}${NAME_ENDING}`),
+    buildPhrasePattern(leading, MIDDLE_INITIAL + other + NAME_SUFFIX),
+    buildPhrasePattern(other, leading + NAME_SUFFIX),
+    buildPhrasePattern(`${initial} ${other}${NAME_SUFFIX}`),
   ];
 };
 
 /** Returns patterns for the ways to write the full `name`. A first name alone matches none. */
 export const listNamePatterns = name => {
-  const bareName = removeRemarks(name);
+  const bareName = removeParentheticals(name);
   const words = splitNameWords(bareName);
   const joinedName = words.join('');
   if (joinedName.length < 2 || AMBIGUOUS_NAMES.includes(joinedName)) {
@@ -70,7 +70,7 @@ export const listNamePatterns = name => {
   return [
     UNSPACED_SCRIPT.test(joinedName)
       ? wholeName
-      : buildPhrasePattern(wholeName + NAME_ENDING),
+      : buildPhrasePattern(wholeName + NAME_SUFFIX),
     ...listLeadingWords(bareName).flatMap(word =>
       listPairPatterns(word, words),
     ),
@@ -79,6 +79,6 @@ export const listNamePatterns = name => {
 
 /** Returns a pattern for each single word of `name`. */
 export const listNameWordPatterns = name =>
-  splitNameWords(removeRemarks(name))
+  splitNameWords(removeParentheticals(name))
     .filter(isSignificantWord)
-    .map(word => buildPhrasePattern(word + NAME_ENDING));
+    .map(word => buildPhrasePattern(word + NAME_SUFFIX));

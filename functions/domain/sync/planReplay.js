@@ -10,7 +10,7 @@ import { replayNoteEdit } from './replayNote.js';
 
 class MissingRecordError extends Error {}
 
-/** The server's records, with the writes planned so far laid over them. */
+/** The server's records, with the writes planned so far applied. */
 class ReplayBatch {
   #readDocument;
   #documentsByPath = new Map();

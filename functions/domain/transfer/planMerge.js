@@ -24,7 +24,7 @@ const listAscending = (contacts, field) =>
 
 /**
  * Returns the `fields` to write to `survivor`, and the `noteBodies` that keep each
- * value for which the merged contact has no room.
+ * value that fits no field of the merged contact.
  */
 export const planMerge = (survivor, duplicate) => {
   const contacts = [survivor, duplicate];

@@ -19,7 +19,7 @@ const getBookingJob = async (transaction, jobId) => {
 };
 
 /** Returns the other jobs, of any status, that overlap `job` or its buffers. */
-const queryNeighbors = async (transaction, job) => {
+const queryCompetingJobs = async (transaction, job) => {
   const { timezone } = transaction.account;
   const weekday = getWeekday(getLocalDate(job.start, timezone));
   const { bufferMin } = await transaction.getRecord(
@@ -54,14 +54,14 @@ const confirmBooking = {
     if (job.end <= transaction.now) {
       throw new UserError('That time has passed. Move the job or decline it.');
     }
-    const neighbors = await queryNeighbors(transaction, job);
-    if (neighbors.some(isBlockingJob)) {
+    const competingJobs = await queryCompetingJobs(transaction, job);
+    if (competingJobs.some(isBlockingJob)) {
       throw new UserError(SLOT_UNAVAILABLE_MESSAGE);
     }
     await answerRequest(transaction, job, 'confirmed');
     await advanceContactStage(transaction, job.contactId, 'won');
 
-    const displacedRequests = neighbors.filter(isBookingRequest);
+    const displacedRequests = competingJobs.filter(isBookingRequest);
     for (const request of displacedRequests) {
       await answerRequest(transaction, request, 'unavailable');
     }
@@ -79,8 +79,10 @@ const declineBooking = {
     if (!isBookingRequest(job)) {
       throw new UserError('This booking is already confirmed');
     }
-    const neighbors = await queryNeighbors(transaction, job);
-    const outcome = neighbors.some(isBlockingJob) ? 'unavailable' : 'declined';
+    const competingJobs = await queryCompetingJobs(transaction, job);
+    const outcome = competingJobs.some(isBlockingJob)
+      ? 'unavailable'
+      : 'declined';
     await answerRequest(transaction, job, outcome);
   },
 };

@@ -25,7 +25,7 @@ export const getClientAddress = (request, { trustedProxyCount }) => {
 
 /**
  * Counts one use of `key` in the current hour and returns false past `limitPerHour`.
- * It takes no lock, so a flood is refused with one read and blocks no other request.
+ * It takes no lock, so excess traffic is refused with one read and blocks no other request.
  */
 export const consumeRateLimit = async (context, key, limitPerHour) => {
   const windowIndex = Math.floor(context.getNow() / HOUR_MS);

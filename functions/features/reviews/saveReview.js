@@ -15,7 +15,7 @@ const updateSummary = async (transaction, review, replacedReview = null) => {
   });
 };
 
-/** Saves the review of a request from `fields`, valid by `reviewSchema`. The first one stands. */
+/** Saves the review of a request from `fields`, valid by `reviewSchema`. A second review is ignored. */
 export const submitReview = async (transaction, requestId, fields) => {
   const request = await transaction.getRecord('reviewRequests', requestId);
   if (request.status === 'completed') {

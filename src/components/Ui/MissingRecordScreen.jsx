@@ -5,7 +5,7 @@ import EmptyState from './EmptyState';
 import LoadState from './LoadState';
 import Screen from './Screen';
 
-/** Stands in for a detail screen whose record is deleted or not downloaded yet. */
+/** Replaces a detail screen whose record is deleted or not downloaded yet. */
 const MissingRecordScreen = ({ title }) => {
   const navigation = useNavigation();
   const isFilled = useIsFilled();

@@ -5,7 +5,7 @@ import { showErrorToast } from '../../utils/toast';
 import { useCommand } from './recordMutations';
 import { useRecordsBy } from './recordQueries';
 
-// A text can go out with no data signal, so "try again" would invite a second one.
+// A text can be sent with no data connection, so "try again" would invite a second one.
 const UNRECORDED_TEXT_MESSAGE =
   "Curbcard couldn't be reached, so this text still shows as not sent.";
 

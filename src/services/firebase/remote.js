@@ -68,7 +68,7 @@ export const createRemote = (firebase, accountId) => {
       return docs.map(snapshot => ({ ...snapshot.data(), id: snapshot.id }));
     },
 
-    /** Makes one attempt; the caller decides whether a failure is worth another. */
+    /** Makes one attempt; the caller decides whether to retry. */
     runTransaction: callback =>
       applyTimeout(
         runTransaction(

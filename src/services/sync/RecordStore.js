@@ -26,7 +26,7 @@ const applyPendingEdit = (record, edit) => {
 };
 
 /**
- * What screens read: the local copy with the pending edits laid over it. A record
+ * What screens read: the local copy with the pending edits applied. A record
  * with a pending edit has `pending: true`. Records are immutable, so an unchanged
  * record keeps its identity. Emits the name of each collection that changes.
  */

@@ -41,7 +41,7 @@ export class SyncEngine extends Emitter {
     return this.synchronize();
   }
 
-  /** Stops for good. The queue is kept. */
+  /** Stops permanently. The queue is kept. */
   stop() {
     this.#abortController.abort();
     this.#disconnect();

@@ -27,7 +27,7 @@ export const buildFormValues = contact => {
   );
 };
 
-/** Returns whether a folded field has a value. */
+/** Returns whether a collapsed field has a value. */
 export const hasMoreDetails = values =>
   Object.entries(values).some(
     ([field, value]) => !CAPTURE_FIELDS.includes(field) && value.length > 0,

@@ -10,7 +10,7 @@ import {
 } from '../../../services/api/contactsApi';
 import { useIsFilled } from '../../../services/api/syncApi';
 
-/** Home's counts, or the first step when the book is empty. `onOpenContacts` gets the list's filters. */
+/** Home's counts, or the first step when there are no contacts. `onOpenContacts` gets the list's filters. */
 const LeadFigures = ({ onOpenContacts }) => {
   const { navigate } = useNavigation();
   const isFilled = useIsFilled();

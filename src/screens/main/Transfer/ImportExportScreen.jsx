@@ -94,7 +94,7 @@ const ExportCard = ({ isReady }) => {
 };
 
 const ImportExportScreen = ({ navigation }) => {
-  // With part of the book missing, an import would add duplicates and an export would omit people.
+  // With some contacts not yet downloaded, an import would add duplicates and an export would omit people.
   const isFilled = useIsFilled();
   const { data: imports } = useImports();
   return (
