@@ -7,10 +7,7 @@ import {
   deliverDueMessages,
   deliverMessage,
 } from '../../functions/features/messages/deliverMessage.js';
-import {
-  cancelMessagesBy,
-  queueCustomerMessage,
-} from '../../functions/features/messages/queueMessage.js';
+import { queueCustomerMessage } from '../../functions/features/messages/queueMessage.js';
 import { createEmailGateway } from '../../functions/gateways/email.js';
 import { createSmsGateway } from '../../functions/gateways/sms.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -51,9 +48,7 @@ const sendMessage = async fields => {
 };
 
 const cancelMessages = () =>
-  account.runTransaction(transaction =>
-    cancelMessagesBy(transaction, 'contactId', CONTACT.id),
-  );
+  account.runTransaction(transaction => cancelMessages(transaction, 'quote'));
 
 const getMessage = () => account.getRecord('messages', MESSAGE_ID);
 

@@ -8,7 +8,7 @@ import { formatDate } from '../../domain/dates.js';
 import { buildLinkUrl } from '../../domain/links.js';
 import { computeBalance, formatMoney } from '../../domain/money.js';
 import {
-  cancelMessagesBy,
+  cancelMessages,
   queueCustomerMessage,
 } from '../messages/queueMessage.js';
 import { renderSms } from '../messages/renderMessage.js';
@@ -51,7 +51,7 @@ export const queueDocumentMessage = async (
   { kind, record, contact, channel, messageId },
 ) => {
   const content = buildContent(transaction, { kind, record, contact });
-  await cancelMessagesBy(transaction, 'recordId', record.id);
+  await cancelMessages(transaction, record.id);
   queueCustomerMessage(transaction, {
     id: messageId,
     kind,

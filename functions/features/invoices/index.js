@@ -4,7 +4,7 @@ import { channelField } from '../../domain/billing/schemas.js';
 import { UserError } from '../../domain/errors.js';
 import { idField } from '../../domain/fields.js';
 import { sendDocument } from '../billing/sendDocument.js';
-import { cancelMessagesBy } from '../messages/queueMessage.js';
+import { cancelMessages } from '../messages/queueMessage.js';
 import { invoiceCompletedJob } from './invoiceCompletedJob.js';
 
 /** Sends a draft, or sends the link of a sent invoice again. */
@@ -32,7 +32,7 @@ const voidInvoice = {
     if (!canVoidInvoice(invoice)) {
       throw new UserError('Only a sent invoice with no payments can be voided');
     }
-    await cancelMessagesBy(transaction, 'recordId', invoiceId);
+    await cancelMessages(transaction, invoiceId);
     transaction.updateRecord('invoices', invoiceId, { status: 'void' });
   },
 };

@@ -62,9 +62,13 @@ export const queueCustomerMessage = (
 
 const UNSENT_STATUSES = ['queued', 'retrying', 'manual'];
 
-/** Cancels the unsent customer messages whose `field` (`recordId` or `contactId`) equals `value`. */
-export const cancelMessagesBy = async (transaction, field, value) => {
-  const messages = await transaction.listRecordsBy('messages', field, value);
+/** Cancels the unsent customer messages about the record with `recordId`. */
+export const cancelMessages = async (transaction, recordId) => {
+  const messages = await transaction.listRecordsBy(
+    'messages',
+    'recordId',
+    recordId,
+  );
   for (const { id, status } of messages) {
     if (UNSENT_STATUSES.includes(status)) {
       transaction.updateRecord('messages', id, {

@@ -5,7 +5,7 @@ import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { getRecipient } from '../../domain/messages.js';
 import { formatMoney } from '../../domain/money.js';
 import { advanceContactStage } from '../contacts/advanceContactStage.js';
-import { cancelMessagesBy, queueOwnerEmail } from '../messages/queueMessage.js';
+import { cancelMessages, queueOwnerEmail } from '../messages/queueMessage.js';
 
 const isOpenQuote = (transaction, quote) =>
   getQuoteStatus(quote, transaction.today) === 'sent';
@@ -74,7 +74,7 @@ export const answerQuote = (context, { accountId, id: token }, answer) =>
     }
     const { applyAnswer, nextStep } = ANSWERS[answer];
     await applyAnswer(transaction, quote);
-    await cancelMessagesBy(transaction, 'recordId', quote.id);
+    await cancelMessages(transaction, quote.id);
 
     const contact = await transaction.getRecord('contacts', quote.contactId);
     const subject = `${contact.name} ${answer} ${formatDocumentName('quote', quote)}`;

@@ -9,7 +9,7 @@ import { UserError } from '../../domain/errors.js';
 import { idField } from '../../domain/fields.js';
 import { sendDocument } from '../billing/sendDocument.js';
 import { advanceContactStage } from '../contacts/advanceContactStage.js';
-import { cancelMessagesBy } from '../messages/queueMessage.js';
+import { cancelMessages } from '../messages/queueMessage.js';
 import { acceptQuote } from './answerQuote.js';
 import { expireQuotes } from './expireQuotes.js';
 
@@ -60,7 +60,7 @@ const reviseQuote = {
     if (link) {
       transaction.updateRecord('links', link.id, { status: 'replaced' });
     }
-    await cancelMessagesBy(transaction, 'recordId', quoteId);
+    await cancelMessages(transaction, quoteId);
     transaction.updateRecord('quotes', quoteId, {
       ...addTotals(values),
       status: 'draft',

@@ -7,7 +7,7 @@ import {
 } from '../../domain/reviews.js';
 import { createLink } from '../links/links.js';
 import {
-  cancelMessagesBy,
+  cancelMessages,
   queueCustomerMessage,
 } from '../messages/queueMessage.js';
 
@@ -51,7 +51,7 @@ export const scheduleReviewRequest = async (transaction, { job, contact }) => {
     if (!(await isCertainlyUnsent(transaction, request))) {
       return;
     }
-    await cancelMessagesBy(transaction, 'recordId', requestId);
+    await cancelMessages(transaction, requestId);
   }
 
   transaction.createRecord('reviewRequests', requestId, {
