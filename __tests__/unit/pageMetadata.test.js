@@ -4,7 +4,7 @@ import {
   buildPageDescription,
   buildPageTitle,
 } from '../../functions/domain/pageMetadata.js';
-import { truncateText } from '../../functions/domain/truncateText.js';
+import { truncateText } from '../../functions/domain/text.js';
 
 const ACCOUNT = { businessName: 'Sample Co.' };
 

@@ -3,6 +3,7 @@ import { isValidDate } from './dates.js';
 import { UserError } from './errors.js';
 import { MAX_LENGTH } from './limits.js';
 import { isPlausiblePhone } from './phones.js';
+import { formatNumber } from './text.js';
 
 const EMAIL_PATTERN =
   /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.?&/]+(\.[^\s@,;:<>()[\]"\\.?&/]+)+$/;
@@ -20,10 +21,7 @@ export const createTextField = maxLength =>
     .string()
     .typeError('Enter text')
     .transform(value => (typeof value === 'string' ? value.trim() : value))
-    .max(
-      maxLength,
-      `Use ${maxLength.toLocaleString('en-US')} characters or fewer`,
-    )
+    .max(maxLength, `Use ${formatNumber(maxLength)} characters or fewer`)
     .default('');
 
 export const emailField = createTextField(MAX_LENGTH.email).test(

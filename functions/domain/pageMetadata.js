@@ -1,15 +1,13 @@
 // The text that search engines show for a business page. The app previews it.
+import { collapseWhitespace, joinParts, truncateText } from './text.js';
 import { listTrades } from './trades.js';
-import { collapseWhitespace, truncateText } from './truncateText.js';
 
 export const MAX_DESCRIPTION_LENGTH = 160;
 const MAX_HEADLINE_TRADE_COUNT = 2;
 
 /** Returns "Golden, CO", or '' with no base town. */
 export const formatBaseTown = ({ town, region }) =>
-  town.trim()
-    ? [town, region].map(collapseWhitespace).filter(Boolean).join(', ')
-    : '';
+  town.trim() ? joinParts([town, region].map(collapseWhitespace), ', ') : '';
 
 /** Returns the distinct towns of the service area. */
 export const listServiceTowns = ({ serviceArea }) => [

@@ -36,6 +36,31 @@ export const buildSlug = (text, maxLength = 60) =>
     .slice(0, maxLength)
     .replace(/^-|-$/g, '');
 
+/** Returns "1,250". */
+export const formatNumber = number => number.toLocaleString('en-US');
+
 /** Returns "1 note" or "3 notes". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+
+/** Returns `text` on one line, with single spaces. */
+export const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim();
+
+/** Returns `text` on one line of at most `maxLength` UTF-16 units, cut after a word where possible. */
+export const truncateText = (text, maxLength) => {
+  const line = collapseWhitespace(text);
+  if (line.length <= maxLength) {
+    return line;
+  }
+  const spaceIndex = line.lastIndexOf(' ', maxLength - 1);
+  const endIndex = spaceIndex > maxLength / 2 ? spaceIndex : maxLength - 1;
+  // Drops trailing punctuation and the first half of a split surrogate pair.
+  return `${line.slice(0, endIndex).replace(/[.,;:\ud800-\udbff]$/, '')}…`;
+};
+
+/** Joins the non-empty `parts`. */
+export const joinParts = (parts, separator) =>
+  parts.filter(Boolean).join(separator);
+
+export const capitalizeText = text =>
+  text.charAt(0).toUpperCase() + text.slice(1);

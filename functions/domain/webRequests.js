@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { getPhoneKey } from './contacts/details.js';
 import { createTextField, emailField, phoneOrEmailField } from './fields.js';
 import { MAX_LENGTH } from './limits.js';
-import { collapseWhitespace } from './truncateText.js';
+import { collapseWhitespace } from './text.js';
 
 // Stricter than a contact's phone: the Pro has no other way to complete a visitor's number.
 const MIN_PHONE_DIGIT_COUNT = 7;

@@ -7,6 +7,7 @@ import {
 } from '../domain/billing/documents.js';
 import { formatDate, formatInstant } from '../domain/dates.js';
 import { computeLineTotal, formatMoney } from '../domain/money.js';
+import { joinParts } from '../domain/text.js';
 import { renderPage } from './render.js';
 
 const TONE_CLASSES = { green: 'success', amber: 'warning', red: 'error' };
@@ -28,9 +29,7 @@ const buildDocumentView = ({ kind, record, status, contact, timezone }) => {
     facts: [
       {
         label: 'For',
-        value: [...new Set([contact.name, contact.company])]
-          .filter(Boolean)
-          .join(', '),
+        value: joinParts([...new Set([contact.name, contact.company])], ', '),
       },
       { label: 'Date', value: formatInstant(record.sentAt, timezone) },
       { label: dateLabel, value: formatDate(record[dateField]) },

@@ -1,5 +1,5 @@
 import { MAX_DESCRIPTION_LENGTH } from '../domain/pageMetadata.js';
-import { truncateText } from '../domain/truncateText.js';
+import { truncateText } from '../domain/text.js';
 import { renderPage } from './render.js';
 import {
   buildBreadcrumbData,

@@ -1,8 +1,9 @@
-import { listEmails, listPhones } from '../domain/contacts/details.js';
 import {
   formatDetail,
+  listEmails,
   listLocations,
-} from '../domain/transfer/detailFields.js';
+  listPhones,
+} from '../domain/contacts/details.js';
 
 /** Returns an addition of an import plan as `contacts check` prints it. */
 export const describeAddition = ({ values, notes }) => ({

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {
   listEmails,
+  listLocations,
   listPhones,
 } from '../../../functions/domain/contacts/details.js';
 import { contactSchema } from '../../../functions/domain/contacts/schema.js';
 import { formatDate } from '../../../functions/domain/dates.js';
-import { listLocations } from '../../../functions/domain/transfer/detailFields.js';
 import { planMerge } from '../../../functions/domain/transfer/planMerge.js';
 import { contactArbitrary } from '../../support/contactArbitraries.js';
 import { buildContact } from '../../support/contactFiles.js';

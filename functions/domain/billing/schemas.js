@@ -8,6 +8,7 @@ import {
   parsePercentage,
   parseQuantity,
 } from '../money.js';
+import { formatNumber } from '../text.js';
 import { MANUAL_PAYMENT_METHODS } from './invoices.js';
 
 // With MAX_ITEMS.lines, these maximums keep every total a safe integer.
@@ -33,7 +34,7 @@ const paymentCentsField = centsField.moreThan(0, 'Enter more than $0.00');
 
 const quantityField = createDecimalField(QUANTITY_MESSAGE)
   .moreThan(0, 'Enter more than 0')
-  .max(MAX_QUANTITY, `Enter ${MAX_QUANTITY.toLocaleString('en-US')} or less`);
+  .max(MAX_QUANTITY, `Enter ${formatNumber(MAX_QUANTITY)} or less`);
 
 const taxRateField = createDecimalField(TAX_RATE_MESSAGE).max(
   MAX_TAX_RATE_PCT,

@@ -1,5 +1,5 @@
 import { extractNumber, formatPhone, getDigits } from '../phones.js';
-import { foldText } from '../text.js';
+import { foldText, joinParts } from '../text.js';
 
 const listDetails = (primary, others) =>
   primary.value ? [primary, ...others] : others;
@@ -50,3 +50,15 @@ export const listMatchKeys = contact =>
 
 export const formatPhoneOrEmail = ({ phone, email }) =>
   formatPhone(phone) || email;
+
+/** Like `listAddresses`, but includes a town that has no street address. */
+export const listLocations = contact =>
+  contact.town && !contact.address
+    ? [{ label: '', value: '', town: contact.town }, ...contact.moreAddresses]
+    : listAddresses(contact);
+
+/** Returns a detail's value, followed by its town unless the value already names it. */
+export const formatDetail = ({ value, town }) =>
+  town && !value.split(/\s*[,\n]\s*/).includes(town)
+    ? joinParts([value, town], ', ')
+    : value;

@@ -1,6 +1,6 @@
 import { isValidEmail } from '../fields.js';
 import { MAX_LENGTH } from '../limits.js';
-import { collapseWhitespace, truncateText } from '../truncateText.js';
+import { collapseWhitespace, truncateText } from '../text.js';
 import {
   SCIENTIFIC_NOTATION_PATTERN,
   isImportablePhone,

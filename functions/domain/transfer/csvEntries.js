@@ -1,5 +1,5 @@
 import { groupBy } from '../arrays.js';
-import { foldText } from '../text.js';
+import { foldText, joinParts } from '../text.js';
 import {
   GOOGLE_SEPARATOR,
   splitEmailCell,
@@ -12,7 +12,6 @@ import {
   addText,
   createEntry,
   isOwnExport,
-  joinParts,
 } from './entries.js';
 import { parseNotes } from './noteText.js';
 

@@ -1,7 +1,6 @@
-import { getEmailKey, listAddresses } from '../contacts/details.js';
+import { formatDetail, getEmailKey } from '../contacts/details.js';
 import { MAX_ITEMS, MAX_LENGTH } from '../limits.js';
-import { foldText } from '../text.js';
-import { joinParts } from './entries.js';
+import { foldText, joinParts } from '../text.js';
 
 const EMPTY_DETAIL = { label: '', value: '', town: '' };
 
@@ -17,23 +16,11 @@ export const getEmailIdentity = ({ value }) => getEmailKey(value);
 export const getAddressIdentity = detail =>
   foldText(formatDetail(detail)).replace(/[\s,.]+/g, ' ');
 
-/** Returns a detail's value, followed by its town unless the value already names it. */
-export const formatDetail = ({ value, town }) =>
-  town && !value.split(/\s*[,\n]\s*/).includes(town)
-    ? joinParts([value, town], ', ')
-    : value;
-
 /** Returns a detail as an extra, such as "Phone (Work)" and its number. */
 export const convertToExtra = (noun, detail) => ({
   label: detail.label ? `${noun} (${detail.label})` : noun,
   value: formatDetail(detail),
 });
-
-/** Like `listAddresses`, but includes a town that has no street address. */
-export const listLocations = contact =>
-  contact.town && !contact.address
-    ? [{ ...EMPTY_DETAIL, town: contact.town }, ...contact.moreAddresses]
-    : listAddresses(contact);
 
 /** Joins the labels of equal `details`, and passes those that exceed a limit to `onOverflow`. */
 const deduplicateDetails = (details, getIdentity, onOverflow) => {

@@ -1,5 +1,7 @@
 // An entry is one CSV row, vCard or phone contact as read, before any limit applies.
 
+import { capitalizeText, joinParts } from '../text.js';
+
 /**
  * `phones` and `emails` hold `{label, value, heading?}`, `addresses` `{label, value, town}`,
  * `notes` `{body, pinned?, createdAt?}`, and `extras` the `{label, value}` pairs that have no
@@ -22,12 +24,6 @@ export const createEntry = (row, fields = {}) => ({
 });
 
 export const isOwnExport = entry => 'kind' in entry.appValues;
-
-export const joinParts = (parts, separator) =>
-  parts.filter(Boolean).join(separator);
-
-export const capitalizeText = text =>
-  text.charAt(0).toUpperCase() + text.slice(1);
 
 export const addExtra = (entry, label, value) => {
   if (value) {

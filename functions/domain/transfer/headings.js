@@ -1,6 +1,5 @@
-import { foldText } from '../text.js';
+import { capitalizeText, foldText } from '../text.js';
 import { APP_FIELDS } from './appFields.js';
-import { capitalizeText } from './entries.js';
 
 /** Returns lower-case words and numbers: "E-mail_Address2" becomes "email address 2". */
 export const normalizeHeading = heading =>

@@ -1,19 +1,19 @@
 import {
+  formatDetail,
   getEmailKey,
   getNameKey,
   getPhoneKey,
   listEmails,
+  listLocations,
   listPhones,
 } from '../contacts/details.js';
 import { cleanEntry } from './cleanEntry.js';
 import { createRowReader } from './csvEntries.js';
 import {
   buildDetailFields,
-  formatDetail,
   getAddressIdentity,
   getEmailIdentity,
   getPhoneIdentity,
-  listLocations,
 } from './detailFields.js';
 import { addText } from './entries.js';
 import { formatExtras, splitNoteBody } from './noteText.js';

@@ -1,7 +1,7 @@
-import { listEmails, listPhones } from '../contacts/details.js';
+import { listEmails, listLocations, listPhones } from '../contacts/details.js';
 import { formatDate } from '../dates.js';
 import { MAX_ITEMS } from '../limits.js';
-import { buildDetailFields, listLocations } from './detailFields.js';
+import { buildDetailFields } from './detailFields.js';
 import { formatExtras, splitNoteBody } from './noteText.js';
 
 export const TEXT_FIELD_LABELS = {

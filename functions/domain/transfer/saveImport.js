@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../arrays.js';
 import { MAX_LENGTH } from '../limits.js';
-import { truncateText } from '../truncateText.js';
+import { truncateText } from '../text.js';
 import { yieldToEventLoop } from './slices.js';
 
 const CONTACTS_PER_BATCH = 200;

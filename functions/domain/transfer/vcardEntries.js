@@ -1,12 +1,11 @@
+import { capitalizeText, joinParts } from '../text.js';
 import { APP_FIELDS } from './appFields.js';
 import {
   addAddress,
   addAppField,
   addExtra,
   addText,
-  capitalizeText,
   createEntry,
-  joinParts,
 } from './entries.js';
 import { parseNotes } from './noteText.js';
 import { getExtensionName, isSyntaxError } from './vcardProperties.js';

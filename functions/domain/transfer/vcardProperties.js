@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { fromHex } from '@exodus/bytes/hex.js';
 import ICAL from 'ical.js';
-import { capitalizeText } from './entries.js';
+import { capitalizeText } from '../text.js';
 
 // Values are left raw: quoted-printable must be decoded after components are split,
 // and ical.js misreads an escaped backslash before a separator.

@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../arrays.js';
-import { listEmails, listPhones } from '../contacts/details.js';
+import { listEmails, listLocations, listPhones } from '../contacts/details.js';
 import { APP_FIELDS } from './appFields.js';
 import { FORMULA_PATTERN } from './cellValues.js';
-import { listLocations } from './detailFields.js';
 import { serializeNotes } from './noteText.js';
 import { mapInSlices } from './slices.js';
 

@@ -1,7 +1,6 @@
 import ICAL from 'ical.js';
-import { listEmails, listPhones } from '../contacts/details.js';
+import { listEmails, listLocations, listPhones } from '../contacts/details.js';
 import { APP_FIELDS } from './appFields.js';
-import { listLocations } from './detailFields.js';
 import { serializeNotes } from './noteText.js';
 import { mapInSlices } from './slices.js';
 import { getExtensionName } from './vcardProperties.js';

@@ -1,5 +1,5 @@
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
-import { truncateText } from '../../domain/truncateText.js';
+import { truncateText } from '../../domain/text.js';
 
 const DEFAULT_TITLE = 'Online booking';
 const MAX_TITLE_LENGTH = 60;

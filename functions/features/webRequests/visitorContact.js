@@ -7,7 +7,7 @@ import {
 import { getStageFields } from '../../domain/contacts/stages.js';
 import { getLocalDate } from '../../domain/dates.js';
 import { MAX_LENGTH } from '../../domain/limits.js';
-import { truncateText } from '../../domain/truncateText.js';
+import { truncateText } from '../../domain/text.js';
 
 const CONTACT_SOURCE = 'Web page';
 const MATCH_CANDIDATE_LIMIT = 100;

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { formatCount } from '../../domain/text.js';
+import { formatCount, joinParts } from '../../domain/text.js';
 import { readListPage, readNewest } from '../content/paging.js';
 import {
   POST_LIST,
@@ -104,7 +104,7 @@ const showPostList = async ({ params, query }, response) => {
   const page = service
     ? {
         path: `/services/${service.slug}`,
-        heading: [service.name, business.baseTown].filter(Boolean).join(' in '),
+        heading: joinParts([service.name, business.baseTown], ' in '),
         description: `${service.name}: see photos of ${lede}`,
       }
     : {

@@ -1,5 +1,5 @@
 import { formatDate, getLocalDate } from '../../domain/dates.js';
-import { truncateText } from '../../domain/truncateText.js';
+import { truncateText } from '../../domain/text.js';
 
 const ANONYMOUS_NAME = 'A customer';
 const MAX_EXCERPT_LENGTH = 280;

@@ -4,12 +4,12 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import {
+  formatDetail,
   listAddresses,
   listEmails,
   listPhones,
 } from '../../../../functions/domain/contacts/details';
 import { formatPhone } from '../../../../functions/domain/phones';
-import { formatDetail } from '../../../../functions/domain/transfer/detailFields';
 import DetailRow from '../../../components/Ui/DetailRow';
 import IconButton from '../../../components/Ui/IconButton';
 import Panel from '../../../components/Ui/Panel';

@@ -1,13 +1,11 @@
 import {
   listEmails,
+  listLocations,
   listPhones,
 } from '../../../../functions/domain/contacts/details';
 import { formatDate } from '../../../../functions/domain/dates';
 import { formatPhone } from '../../../../functions/domain/phones';
-import {
-  convertToExtra,
-  listLocations,
-} from '../../../../functions/domain/transfer/detailFields';
+import { convertToExtra } from '../../../../functions/domain/transfer/detailFields';
 import { planMerge } from '../../../../functions/domain/transfer/planMerge';
 import AppText from '../../../components/Ui/AppText';
 import Badge from '../../../components/Ui/Badge';

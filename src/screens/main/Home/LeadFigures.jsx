@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
+import { formatNumber } from '../../../../functions/domain/text';
 import EmptyState from '../../../components/Ui/EmptyState';
 import FigureTile from '../../../components/Ui/FigureTile';
 import Panel from '../../../components/Ui/Panel';
@@ -16,8 +17,7 @@ const LeadFigures = ({ onOpenContacts }) => {
   const isFilled = useIsFilled();
   const { data: callBacks } = useCallBacks();
   const { contactCount, newLeadCount, customerCount } = useLeadSummary().data;
-  const formatFigure = count =>
-    isFilled ? count.toLocaleString('en-US') : '…';
+  const formatFigure = count => (isFilled ? formatNumber(count) : '…');
 
   if (isFilled && contactCount === 0) {
     return (

@@ -1,5 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { formatDetail } from '../../../../functions/domain/transfer/detailFields';
+import { formatDetail } from '../../../../functions/domain/contacts/details';
 import AreaMap from '../../../components/Ui/AreaMap';
 import Button from '../../../components/Ui/Button';
 import Card from '../../../components/Ui/Card';

@@ -1,6 +1,5 @@
 import { formatRange } from '../../../../functions/domain/jobs/times';
-import { formatCount } from '../../../../functions/domain/text';
-import { truncateText } from '../../../../functions/domain/truncateText';
+import { formatCount, truncateText } from '../../../../functions/domain/text';
 import Banner from '../../../components/Ui/Banner';
 import { useAccount } from '../../../context/AccountContext';
 import { useToday } from '../../../hooks/useToday';

@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useState } from 'react';
 import { getUserMessage } from '../../../../functions/domain/errors';
-import { formatCount } from '../../../../functions/domain/text';
+import { formatCount, formatNumber } from '../../../../functions/domain/text';
 import Banner from '../../../components/Ui/Banner';
 import Button from '../../../components/Ui/Button';
 import Card from '../../../components/Ui/Card';
@@ -49,7 +49,7 @@ const OUTCOMES = {
 const listOutcomeOptions = (plan, isSaved) =>
   Object.entries(OUTCOMES).map(([value, { label, savedLabel = label }]) => ({
     value,
-    label: `${plan[value].length.toLocaleString('en-US')} ${isSaved ? savedLabel : label}`,
+    label: `${formatNumber(plan[value].length)} ${isSaved ? savedLabel : label}`,
   }));
 
 const getItemKey = item => String(item.row);

@@ -1,5 +1,5 @@
 import { formatInstant } from '../../../../functions/domain/dates';
-import { formatCount } from '../../../../functions/domain/text';
+import { formatNumber } from '../../../../functions/domain/text';
 import Badge from '../../../components/Ui/Badge';
 import PendingBadge from '../../../components/Ui/PendingBadge';
 import Row from '../../../components/Ui/Row';
@@ -7,7 +7,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { joinDetails } from '../../../utils/joinDetails';
 
 const describeCount = (count, outcome) =>
-  count > 0 && formatCount(count, outcome, outcome);
+  count > 0 && `${formatNumber(count)} ${outcome}`;
 
 const ImportRow = ({ importRecord, isCard, onPress }) => {
   const { timezone } = useAccount();

@@ -1,12 +1,10 @@
 import {
+  formatDetail,
   listEmails,
+  listLocations,
   listPhones,
 } from '../../../../functions/domain/contacts/details';
 import { formatPhone } from '../../../../functions/domain/phones';
-import {
-  formatDetail,
-  listLocations,
-} from '../../../../functions/domain/transfer/detailFields';
 import AppText from '../../../components/Ui/AppText';
 import Row from '../../../components/Ui/Row';
 import { tones } from '../../../theme';

@@ -7,6 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import { buildHeadline } from '../../../../functions/domain/pageMetadata';
+import { formatNumber } from '../../../../functions/domain/text';
 import Avatar from '../../../components/Ui/Avatar';
 import Panel from '../../../components/Ui/Panel';
 import Row from '../../../components/Ui/Row';
@@ -14,7 +15,7 @@ import { usePageContent } from '../../../services/api/webPageApi';
 
 const describeShownCount = records =>
   records.length > 0
-    ? `${records.length.toLocaleString('en-US')} on your page`
+    ? `${formatNumber(records.length)} on your page`
     : 'None on your page yet';
 
 const SectionRow = ({ icon, route, ...rowProps }) => {
