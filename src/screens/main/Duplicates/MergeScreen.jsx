@@ -1,9 +1,8 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { View } from 'react-native';
-import { getUserMessage } from '../../../../functions/domain/errors';
 import AppText from '../../../components/Ui/AppText';
-import Banner from '../../../components/Ui/Banner';
 import Button from '../../../components/Ui/Button';
+import ErrorBanner from '../../../components/Ui/ErrorBanner';
 import LoadState from '../../../components/Ui/LoadState';
 import MissingRecordScreen from '../../../components/Ui/MissingRecordScreen';
 import Panel from '../../../components/Ui/Panel';
@@ -58,7 +57,7 @@ const MergeScreen = ({ navigation, route }) => {
       title={TITLE}
       footer={
         <>
-          {error && <Banner tone="red" text={getUserMessage(error)} />}
+          <ErrorBanner error={error} />
           <AppText variant="secondary">
             Everything from both is kept. A merge can't be undone.
           </AppText>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../../../functions/domain/dates';
-import { getUserMessage } from '../../../../functions/domain/errors';
 import Sheet from '../../../components/Modal/Sheet';
 import AppText from '../../../components/Ui/AppText';
 import Banner from '../../../components/Ui/Banner';
 import Button from '../../../components/Ui/Button';
+import ErrorBanner from '../../../components/Ui/ErrorBanner';
 import { useAccount } from '../../../context/AccountContext';
 import { useResolveNoteVersions } from '../../../services/api/notesApi';
 import { colors, tones } from '../../../theme';
@@ -61,7 +61,7 @@ const NoteConflictNotice = ({ note, version }) => {
           onClose={() => setIsOpen(false)}
           footer={
             <>
-              {error && <Banner tone="red" text={getUserMessage(error)} />}
+              <ErrorBanner error={error} />
               <Button
                 label="Keep both"
                 disabled={isPending}

@@ -2,10 +2,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { getUserMessage } from '../../../../functions/domain/errors';
 import Banner from '../../../components/Ui/Banner';
 import Button from '../../../components/Ui/Button';
 import ButtonRow from '../../../components/Ui/ButtonRow';
+import ErrorBanner from '../../../components/Ui/ErrorBanner';
 import { useServices } from '../../../context/ServicesContext';
 
 const SOURCES = [
@@ -71,7 +71,7 @@ const PhotoSourceButtons = ({ subject, limit = 1, onPick }) => {
           action={{ label: 'Settings', onPress: permissions.openSettings }}
         />
       )}
-      {error ? <Banner tone="red" text={getUserMessage(error)} /> : null}
+      <ErrorBanner error={error} />
     </View>
   );
 };

@@ -2,7 +2,6 @@ import Contact from 'lucide-react-native/icons/contact';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { getUserMessage } from '../../../../functions/domain/errors';
 import { formatCount } from '../../../../functions/domain/text';
 import { MAX_FILE_MEGABYTES } from '../../../../functions/domain/transfer/readContactFile';
 import AppText from '../../../components/Ui/AppText';
@@ -10,6 +9,7 @@ import Banner from '../../../components/Ui/Banner';
 import Button from '../../../components/Ui/Button';
 import ButtonRow from '../../../components/Ui/ButtonRow';
 import Card from '../../../components/Ui/Card';
+import ErrorBanner from '../../../components/Ui/ErrorBanner';
 import Panel from '../../../components/Ui/Panel';
 import ProgressBar from '../../../components/Ui/ProgressBar';
 import Screen from '../../../components/Ui/Screen';
@@ -43,9 +43,7 @@ const ImportCard = ({ isReady, onChoosePhoneContacts }) => {
       <AppText variant="secondary">
         {`Use a CSV or vCard file of up to ${MAX_FILE_MEGABYTES} MB from Google, Outlook, QuickBooks, Jobber, Housecall Pro or your own spreadsheet. You see a preview first, and nobody gets a message.`}
       </AppText>
-      {readFile.error && (
-        <Banner tone="red" text={getUserMessage(readFile.error)} />
-      )}
+      <ErrorBanner error={readFile.error} />
       {readFile.progress === null ? (
         <Button
           label="Choose a file"

@@ -1,11 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useState } from 'react';
-import { getUserMessage } from '../../../../functions/domain/errors';
 import { formatCount, formatNumber } from '../../../../functions/domain/text';
 import Banner from '../../../components/Ui/Banner';
 import Button from '../../../components/Ui/Button';
 import Card from '../../../components/Ui/Card';
 import Chips from '../../../components/Ui/Chips';
+import ErrorBanner from '../../../components/Ui/ErrorBanner';
 import LoadState from '../../../components/Ui/LoadState';
 import PagedList from '../../../components/Ui/PagedList';
 import ProgressBar from '../../../components/Ui/ProgressBar';
@@ -83,9 +83,7 @@ const PreviewFooter = ({ planQuery, saveImport, onImport }) => {
   const addedCount = planQuery.data.added.length;
   return (
     <>
-      {saveImport.error && (
-        <Banner tone="red" text={getUserMessage(saveImport.error)} />
-      )}
+      <ErrorBanner error={saveImport.error} />
       <Button
         label={
           addedCount > 0
