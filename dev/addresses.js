@@ -23,4 +23,6 @@ const BASE_PORTS = {
 
 export const getPort = name => BASE_PORTS[name] + PORT_OFFSET;
 
+export const listPorts = () => Object.keys(BASE_PORTS).map(getPort);
+
 export const getUrl = name => `http://${HOST}:${getPort(name)}`;

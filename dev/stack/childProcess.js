@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { resolveProjectPath } from '../paths.js';
@@ -6,6 +6,30 @@ import { resolveProjectPath } from '../paths.js';
 // The first run of the Firebase CLI downloads the Firestore emulator.
 const STARTUP_TIMEOUT_MS = 5 * 60 * 1000;
 const SHUTDOWN_TIMEOUT_MS = 20 * 1000;
+
+const listChildPids = pid =>
+  spawnSync('pgrep', ['-P', String(pid)], { encoding: 'utf8' })
+    .stdout?.match(/\d+/g)
+    ?.map(Number) ?? [];
+
+/** Does nothing when the process, or the process group for a negative `pid`, has exited. */
+const sendSignal = (pid, signal) => {
+  try {
+    process.kill(pid, signal);
+  } catch (error) {
+    if (error.code !== 'ESRCH') {
+      throw error;
+    }
+  }
+};
+
+/** Kills the process group of `pid` and its children: the Firebase CLI gives Java its own group. */
+const killWithChildren = pid => {
+  sendSignal(pid, 'SIGSTOP');
+  for (const target of [...listChildPids(pid), -pid]) {
+    sendSignal(target, 'SIGKILL');
+  }
+};
 
 /**
  * Starts a server process and returns `{ready, stop}`. `ready` resolves when a line of
@@ -57,9 +81,17 @@ export const startChildProcess = ({
   return {
     ready,
     async stop() {
-      child.kill('SIGINT');
+      if (child.exitCode !== null || child.signalCode !== null) {
+        return;
+      }
+      if (isReady) {
+        child.kill('SIGINT');
+      } else {
+        // Interrupted during start-up, the Firebase CLI goes on starting and never exits.
+        killWithChildren(child.pid);
+      }
       const timer = setTimeout(
-        () => process.kill(-child.pid, 'SIGKILL'),
+        () => killWithChildren(child.pid),
         SHUTDOWN_TIMEOUT_MS,
       );
       await exited;

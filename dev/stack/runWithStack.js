@@ -1,4 +1,4 @@
-import { getPort } from '../addresses.js';
+import { getPort, listPorts } from '../addresses.js';
 import { DEV_ENVIRONMENT } from '../environment.js';
 import { startPaymentGateway } from '../standIns/servers/paymentGateway.js';
 import { startSmsGateway } from '../standIns/servers/smsGateway.js';
@@ -6,7 +6,7 @@ import { startSmtpServer } from '../standIns/servers/smtpServer.js';
 import { startChildProcess } from './childProcess.js';
 import { startEmulators } from './emulators.js';
 import { startInbox } from './inbox.js';
-import { assertPrerequisites } from './prerequisites.js';
+import { assertPortsFree, assertPrerequisites } from './prerequisites.js';
 import { startPreview } from './preview.js';
 
 const INTERRUPTED_EXIT_CODE = 130;
@@ -21,6 +21,7 @@ const startSite = ({ isProduction }) =>
 
 /** Adds each server to `servers` as it starts, so that an interrupted start can stop them. */
 const startServers = async (servers, options) => {
+  await assertPortsFree(listPorts());
   const messages = [];
   const onMessage = message => messages.push(message);
   const registerServer = server => {
@@ -61,6 +62,9 @@ export const runWithStack = async (options, task) => {
   } catch (error) {
     console.error(error.message);
   }
-  await Promise.allSettled(servers.map(server => server.stop()));
+  // An interrupted `startServers` keeps running and may still add a server.
+  while (servers.length > 0) {
+    await servers.pop().stop().catch(console.error);
+  }
   process.exit(exitCode);
 };
