@@ -25,6 +25,7 @@ export class EditQueue extends Emitter {
     acknowledgedEditId: null,
   };
   #edits = [];
+  #isClosed = false;
 
   constructor(storage, getNow) {
     super();
@@ -44,6 +45,11 @@ export class EditQueue extends Emitter {
     }
     entries.delete(META_KEY);
     this.#replaceInMemory([], [...entries.values()]);
+  }
+
+  /** Refuses later writes, which would overwrite those of the account's next session. */
+  close() {
+    this.#isClosed = true;
   }
 
   getPendingEdits() {
@@ -144,6 +150,9 @@ export class EditQueue extends Emitter {
   }
 
   async #store(edits, metaFields = {}) {
+    if (this.#isClosed) {
+      throw new UserError('Sign in again to continue', 'unauthenticated');
+    }
     const meta = { ...this.#meta, ...metaFields };
     await writeJson(this.#storage, [
       [META_KEY, meta],

@@ -41,9 +41,10 @@ export class SyncEngine extends Emitter {
     return this.synchronize();
   }
 
-  /** Stops permanently. The queue is kept. */
+  /** Stops permanently. The queue is closed and its edits are kept. */
   stop() {
     this.#abortController.abort();
+    this.#dependencies.queue.close();
     this.#disconnect();
   }
 
