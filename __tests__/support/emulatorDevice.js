@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, getApps } from 'firebase/app';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore/lite';
+import {
+  connectFirestoreEmulator,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore/lite';
+import { HOST, getPort } from '../../dev/addresses.js';
 import { createEmulatorServices } from '../../dev/emulatorServices.js';
 import { signInUser } from '../../src/services/firebase/auth.js';
 import { createRemote } from '../../src/services/firebase/remote.js';
 import { stackContext } from './stackContext.js';
 import { TestDevice } from './TestDevice.js';
+
+setLogLevel('silent');
 
 const adaptRemote = remote => ({
   ...remote,
@@ -27,7 +34,6 @@ const adaptRemote = remote => ({
 
 /** Returns `openDevice(account)`, which signs a TestDevice in to the running stack. */
 export const setUpEmulatorDevices = () => {
-  setLogLevel('silent');
   afterEach(() => Promise.all(getApps().map(deleteApp)));
   afterAll(() => stackContext.firestore.terminate());
 
@@ -42,4 +48,18 @@ export const setUpEmulatorDevices = () => {
       remote: adaptRemote(createRemote(firebase, accountId)),
     });
   };
+};
+
+/** Returns a TestDevice that syncs `accountId` in the project of a test server. It cannot run commands. */
+export const openProjectDevice = ({ settings }, accountId) => {
+  const firestore = getFirestore(
+    initializeApp({ projectId: settings.projectId }, randomUUID()),
+  );
+  connectFirestoreEmulator(firestore, HOST, getPort('firestore'), {
+    mockUserToken: { sub: accountId },
+  });
+  return TestDevice.open({
+    accountId,
+    remote: adaptRemote(createRemote({ firestore }, accountId)),
+  });
 };
