@@ -49,7 +49,9 @@ export const loadLink =
   (context, kind, { allowInactive = false } = {}) =>
   async (request, response, next) => {
     setPrivateHeaders(response);
-    const link = await findLink(context, kind, request.params.token);
+    const link = await pTimeout(findLink(context, kind, request.params.token), {
+      milliseconds: LOAD_TIMEOUT_MS,
+    });
     const locals =
       link &&
       link.status !== 'void' &&

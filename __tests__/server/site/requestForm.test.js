@@ -190,6 +190,20 @@ test('40 visitors at once make 40 leads', async () => {
   expect(contacts.map(({ name }) => name).sort()).toEqual(names.sort());
 });
 
+test('a burst from one address saves exactly the forms that it confirms', async () => {
+  const pages = await Promise.all(
+    Array.from({ length: 3 * HOURLY_LIMIT_PER_BUSINESS }, () =>
+      postFromAddress('192.0.2.1'),
+    ),
+  );
+  const countPages = status =>
+    pages.filter(page => page.status === status).length;
+
+  expect(countPages(303) + countPages(429)).toBe(pages.length);
+  expect(countPages(303)).toBeLessThanOrEqual(HOURLY_LIMIT_PER_BUSINESS);
+  expect(await listSubmissions()).toHaveLength(countPages(303));
+});
+
 const saveRawBody = (request, response, bytes) => {
   request.rawBody = bytes;
 };

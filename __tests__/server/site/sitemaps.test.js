@@ -1,5 +1,7 @@
 import { openWeekdays } from '../../../dev/seed/seedSchedule.js';
 import { DAY_MS } from '../../../functions/domain/dates.js';
+import { INDEX_BUILDS_PER_HOUR } from '../../../functions/site/routes/sitemapRoutes.js';
+import { countReads } from '../../support/countReads.js';
 import {
   fetchPage,
   fetchSitemaps,
@@ -81,4 +83,12 @@ test('a large site is split into files that list each post once', async () => {
 
   expect(sitemaps).toHaveLength(2);
   expect(postSlugs.sort()).toEqual(posts.map(({ slug }) => slug).sort());
+});
+
+test('past its hourly limit, the index still answers and costs one read', async () => {
+  const fetchIndex = () => fetchPage(`${server.siteUrl}/sitemap.xml`);
+  await Promise.all(Array.from({ length: INDEX_BUILDS_PER_HOUR }, fetchIndex));
+
+  expect(await countReads(fetchIndex)).toBe(1);
+  expect((await fetchIndex()).body).toContain(account.slug);
 });

@@ -125,14 +125,17 @@ test('a database outage answers 503 without its cause', async () => {
   expect(body).not.toContain('UNAVAILABLE');
 });
 
-test('a database that does not answer gives 503 after the timeout', async () => {
+test.each([
+  ['a page', () => businessUrl],
+  ['a link', () => `${server.siteUrl}/q/${'0'.repeat(32)}`],
+])('%s answers 503 once the database has timed out', async (name, getUrl) => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   jest.spyOn(server.context.firestore, 'getAll').mockImplementation(() => {
     setImmediate(() => jest.advanceTimersByTime(LOAD_TIMEOUT_MS));
     return new Promise(() => {});
   });
 
-  expect((await fetchPage(businessUrl)).status).toBe(503);
+  expect((await fetchPage(getUrl())).status).toBe(503);
 });
 
 test('a page is compressed, revalidated on each load and allows no script', async () => {

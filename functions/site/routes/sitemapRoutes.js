@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { Router } from 'express';
 import { SitemapIndexStream, SitemapStream, streamToPromise } from 'sitemap';
+import { consumeRateLimit } from '../../features/rateLimits/rateLimits.js';
 import {
   listPublicBusinesses,
   listSitemapEntries,
@@ -10,6 +11,8 @@ import { readPublicBusiness } from '../loaders.js';
 
 const ROOT_SITEMAP_PATH = '/sitemap.root.xml';
 
+export const INDEX_BUILDS_PER_HOUR = 20;
+
 const sendXml = async (response, stream, entries) => {
   const xml = await streamToPromise(Readable.from(entries).pipe(stream));
   response.set('Cache-Control', 'no-cache').type('xml').send(xml);
@@ -18,9 +21,29 @@ const sendXml = async (response, stream, entries) => {
 const sendSitemap = (response, entries) =>
   sendXml(response, new SitemapStream({ xmlns: { image: true } }), entries);
 
+/** The list costs three reads a business and anyone can ask, so a flood gets the latest one built. */
+const createBusinessLister = context => {
+  let latestList = null;
+  return async () => {
+    const isWithinLimit = await consumeRateLimit(
+      context,
+      'sitemapIndex',
+      INDEX_BUILDS_PER_HOUR,
+    );
+    if (isWithinLimit || !latestList) {
+      latestList = listPublicBusinesses(context).catch(error => {
+        latestList = null;
+        throw error;
+      });
+    }
+    return latestList;
+  };
+};
+
 // A sitemap may list only URLs in or below its own directory, so all are served from the root.
 export const createSitemapRouter = context => {
   const { siteUrl } = context.settings;
+  const listBusinesses = createBusinessLister(context);
   const router = Router();
 
   // Customer links are not disallowed: a crawler has to fetch one to see its `noindex`.
@@ -31,7 +54,7 @@ export const createSitemapRouter = context => {
   });
 
   router.get('/sitemap.xml', async (request, response) => {
-    const businesses = await listPublicBusinesses(context);
+    const businesses = await listBusinesses();
     await sendXml(response, new SitemapIndexStream(), [
       `${siteUrl}${ROOT_SITEMAP_PATH}`,
       ...businesses.flatMap(({ slug, partCount }) =>
