@@ -3,14 +3,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { runWithStack } from './stack/runWithStack.js';
 
-const buildJestCommand = project => [
+const buildJestCommand = (...projects) => [
   'jest',
-  `--selectProjects=${project}`,
+  ...projects.map(project => `--selectProjects=${project}`),
   '--maxWorkers=2',
 ];
 
 const COMMANDS_BY_SUITE = {
   unit: buildJestCommand('unit'),
+  native: buildJestCommand('native-android', 'native-ios'),
   rules: buildJestCommand('rules'),
   server: buildJestCommand('server'),
   browser: ['playwright', 'test'],

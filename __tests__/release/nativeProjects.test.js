@@ -12,8 +12,18 @@ test('Android starts the component named in app.json', () => {
 
 test('iOS starts the component named in app.json', () => {
   expect(readText('ios/Curbcard/AppDelegate.swift')).toContain(
-    `withModuleName: "${componentName}"`,
+    `reactNativeFactoryModuleName = "${componentName}"`,
   );
+});
+
+test("Info.plist names Expo's scene delegate, which iOS 27 requires", () => {
+  const [, className] = readText('ios/Curbcard/Info.plist').match(
+    /UISceneDelegateClassName<\/key>\s*<string>(\w+)/,
+  );
+
+  expect(
+    readText('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+  ).toContain(`@objc(${className})`);
 });
 
 test('Info.plist registers every font file', () => {

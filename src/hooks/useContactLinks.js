@@ -23,8 +23,7 @@ export const useContactLinks = () => {
   return useMemo(() => {
     const openUrl = async url => {
       try {
-        await links.openUrl(url);
-        return true;
+        return await links.openUrl(url);
       } catch (error) {
         showErrorToast(error);
         return false;

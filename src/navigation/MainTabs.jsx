@@ -29,6 +29,8 @@ const MainTabs = () => {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarActiveBackgroundColor: colors.accentTint,
+        // The bar's height is fixed, so a scaled label would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.badge,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}

@@ -1,8 +1,10 @@
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts } from '../../theme';
 import FieldFrame from './FieldFrame';
 import { getFieldState } from './getFieldState';
 import { inputStyles } from './inputStyles';
+import { useAutoFocus } from './useAutoFocus';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -20,10 +22,12 @@ const INPUT_PROPS_BY_KIND = {
 
 /** `kind` chooses the keyboard. `accessory` is a control inside the box. Other props go to TextInput. */
 const TextField = ({
+  ref,
   form,
   name,
   label,
   kind = 'text',
+  autoFocus = false,
   isRequired,
   hint,
   accessory,
@@ -31,6 +35,10 @@ const TextField = ({
   ...inputProps
 }) => {
   const { value, error, setValue } = getFieldState(form, name);
+  const inputRef = useRef(null);
+  const focusesOnMount = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current);
+
   return (
     <FieldFrame
       label={label}
@@ -41,6 +49,8 @@ const TextField = ({
     >
       <View style={[inputStyles.box, error && inputStyles.invalid]}>
         <TextInput
+          ref={inputRef}
+          autoFocus={focusesOnMount}
           aria-label={label}
           value={value}
           onChangeText={setValue}

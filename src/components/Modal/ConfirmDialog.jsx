@@ -34,18 +34,26 @@ const ConfirmDialog = ({
     }
   };
 
+  // Closing during `onConfirm` would hide its error.
+  const handleCancel = () => {
+    if (!isBusy) {
+      onClose();
+    }
+  };
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleCancel}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
         contentContainerStyle={styles.container}
       >
-        <View style={styles.dialog}>
+        <View onAccessibilityEscape={handleCancel} style={styles.dialog}>
           <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
             <Icon
               color={isDestructive ? colors.danger : colors.accent}

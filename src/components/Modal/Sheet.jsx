@@ -1,15 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 import AppText from '../Ui/AppText';
 import IconButton from '../Ui/IconButton';
+import InputScrollView from '../Ui/InputScrollView';
 
 const SLIDE_DURATION_MS = 180;
 
@@ -38,8 +34,12 @@ const Sheet = ({
       onBackdropPress={onClose}
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top }]}
+      >
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             !isScrollable && styles.fill,
@@ -60,13 +60,9 @@ const Sheet = ({
           </View>
           {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-              contentContainerStyle={styles.content}
-            >
+            <InputScrollView contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </InputScrollView>
           ) : (
             <View style={styles.list}>{children}</View>
           )}
@@ -81,7 +77,7 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
-    maxHeight: '90%',
+    maxHeight: '95%',
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
     backgroundColor: colors.card,

@@ -1,16 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccountData } from '../../context/SessionContext';
 import { colors } from '../../theme';
 import Header from '../Header/Header';
+import InputScrollView from './InputScrollView';
 import SyncBanner from './SyncBanner';
 
 /**
@@ -53,14 +49,12 @@ const Screen = ({
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {isSignedIn && isFocused && <SyncBanner />}
         {isScrollable ? (
-          <ScrollView
+          <InputScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </InputScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -12,8 +12,13 @@ const DialogButton = ({ label, onPress }) => (
 );
 
 /** A modal with Cancel and Done, for a picker that has no buttons of its own. */
-const PickerDialog = ({ title, onDone, onCancel, children }) => (
-  <Modal transparent aria-label="Picker" onRequestClose={onCancel}>
+const PickerDialog = ({ title, onDone, onCancel, children, ...modalProps }) => (
+  <Modal
+    transparent
+    aria-label="Picker"
+    onRequestClose={onCancel}
+    {...modalProps}
+  >
     <View style={styles.backdrop}>
       <View style={styles.dialog}>
         <Text role="heading" style={styles.title}>
