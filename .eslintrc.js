@@ -121,5 +121,6 @@ module.exports = {
       files: ['{dev,bench}/**', '__tests__/browser/**'],
       env: { browser: true },
     },
+    { files: ['__tests__/**/*.jsx'], env: { jest: true } },
   ],
 };

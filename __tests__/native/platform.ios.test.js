@@ -74,6 +74,10 @@ describe('when the keyboard shortens a form', () => {
   });
 });
 
+test('text scales to at most 200%', () => {
+  expect(screen.getByText('Add lead')).toHaveProp('maxFontSizeMultiplier', 2);
+});
+
 describe('VoiceOver', () => {
   const listAnnouncements = () =>
     AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
