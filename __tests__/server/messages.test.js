@@ -7,7 +7,10 @@ import {
   deliverDueMessages,
   deliverMessage,
 } from '../../functions/features/messages/deliverMessage.js';
-import { queueCustomerMessage } from '../../functions/features/messages/queueMessage.js';
+import {
+  cancelMessages,
+  queueCustomerMessage,
+} from '../../functions/features/messages/queueMessage.js';
 import { createEmailGateway } from '../../functions/gateways/email.js';
 import { createSmsGateway } from '../../functions/gateways/sms.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -47,7 +50,7 @@ const sendMessage = async fields => {
   await deliverDueMessages(server.context);
 };
 
-const cancelMessages = () =>
+const cancelQuoteMessages = () =>
   account.runTransaction(transaction => cancelMessages(transaction, 'quote'));
 
 const getMessage = () => account.getRecord('messages', MESSAGE_ID);
@@ -123,7 +126,7 @@ test('with no SMS gateway the text waits for the Pro', async () => {
 
 test('a cancelled message is never sent', async () => {
   await sendMessage({ dueAt: server.now + HOUR_MS });
-  await cancelMessages();
+  await cancelQuoteMessages();
   server.now += HOUR_MS;
   await deliverDueMessages(server.context);
   expect(server.messages).toEqual([]);
@@ -131,7 +134,7 @@ test('a cancelled message is never sent', async () => {
 
 test('a message cancelled during a failing attempt stays cancelled', async () => {
   server.context.gateways.email.sendEmail = async () => {
-    await cancelMessages();
+    await cancelQuoteMessages();
     throw new Error('Connection closed');
   };
   await queueMessage();
