@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { getUserMessage } from '../../../functions/domain/errors';
 import { colors, tones } from '../../theme';
 import AppText from '../Ui/AppText';
-import Banner from '../Ui/Banner';
 import Button from '../Ui/Button';
 import ButtonRow from '../Ui/ButtonRow';
+import ErrorBanner from '../Ui/ErrorBanner';
 
 /** Open while it is mounted. Awaits `onConfirm`, then calls `onClose`; an error is shown in place. */
 const ConfirmDialog = ({
@@ -20,16 +19,16 @@ const ConfirmDialog = ({
   children,
 }) => {
   const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
+  const [error, setError] = useState(null);
 
   const handleConfirm = async () => {
     setIsBusy(true);
-    setErrorMessage(null);
+    setError(null);
     try {
       await onConfirm();
       onClose();
-    } catch (error) {
-      setErrorMessage(getUserMessage(error));
+    } catch (confirmError) {
+      setError(confirmError);
       setIsBusy(false);
     }
   };
@@ -72,7 +71,7 @@ const ConfirmDialog = ({
             {message}
           </AppText>
           {children}
-          {errorMessage ? <Banner tone="red" text={errorMessage} /> : null}
+          <ErrorBanner error={error} />
           <ButtonRow>
             <Button
               label={cancelLabel}

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '../../../../functions/domain/dates';
-import { getUserMessage } from '../../../../functions/domain/errors';
 import Sheet from '../../../components/Modal/Sheet';
-import Banner from '../../../components/Ui/Banner';
+import ErrorBanner from '../../../components/Ui/ErrorBanner';
 import MediaImage from '../../../components/Ui/MediaImage';
 import Segments from '../../../components/Ui/Segments';
 import { useAccount } from '../../../context/AccountContext';
@@ -21,9 +20,7 @@ const PhotoSheet = ({ photo, onClose }) => {
       onClose={onClose}
       footer={
         <>
-          {setKind.error ? (
-            <Banner tone="red" text={getUserMessage(setKind.error)} />
-          ) : null}
+          <ErrorBanner error={setKind.error} />
           <Segments
             label="Before or after"
             options={PHOTO_KINDS}
