@@ -79,7 +79,7 @@ const attemptBatch = async (dependencies, batchSize) => {
 
 /**
  * Commits the next batch of queued edits and returns the sync head after it.
- * A batch that is refused while the head stands still is halved until the
+ * A batch that is refused while the head is unchanged is halved until the
  * invalid edit is alone, and that edit is parked.
  */
 export const pushNextBatch = async dependencies => {
