@@ -6,7 +6,7 @@ import {
   runAccountTransaction,
 } from '../../db/accountTransaction.js';
 import { DAY_MS } from '../../domain/dates.js';
-import { UserError } from '../../domain/errors.js';
+import { SIGNED_OUT_MESSAGE, UserError } from '../../domain/errors.js';
 import { parseInput } from '../../domain/fields.js';
 import { COMMANDS } from '../index.js';
 
@@ -65,7 +65,7 @@ export const runCommand = async (
     return command.runSignedOut(context, parseCommandInput(), caller);
   }
   if (!accountId) {
-    throw new UserError('Sign in again to continue', 'unauthenticated');
+    throw new UserError(SIGNED_OUT_MESSAGE, 'unauthenticated');
   }
   if (command.runInSteps) {
     const reader = new AccountReader(context.firestore, accountId);

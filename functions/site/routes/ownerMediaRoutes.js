@@ -3,7 +3,11 @@ import { Router } from 'express';
 import * as logger from 'firebase-functions/logger';
 import { AccountReader } from '../../db/AccountReader.js';
 import { assertActiveAccount } from '../../db/accountTransaction.js';
-import { UserError, getUserMessage } from '../../domain/errors.js';
+import {
+  getUserMessage,
+  SIGNED_OUT_MESSAGE,
+  UserError,
+} from '../../domain/errors.js';
 import { MAX_IMAGE_BYTES, parseMediaKey } from '../../domain/media.js';
 import { createOversizedImageError } from '../../features/media/encodeImage.js';
 import {
@@ -40,7 +44,7 @@ const verifyCaller = async (context, request) => {
   try {
     return (await context.auth.verifyIdToken(idToken)).uid;
   } catch (cause) {
-    throw new UserError('Sign in again to continue', 'unauthenticated', {
+    throw new UserError(SIGNED_OUT_MESSAGE, 'unauthenticated', {
       cause,
     });
   }

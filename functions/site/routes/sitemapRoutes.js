@@ -21,7 +21,7 @@ const sendXml = async (response, stream, entries) => {
 const sendSitemap = (response, entries) =>
   sendXml(response, new SitemapStream({ xmlns: { image: true } }), entries);
 
-/** The list costs three reads a business and anyone can ask, so a flood gets the latest one built. */
+/** The list costs three reads per business, so requests over the rate limit get the cached list. */
 const createBusinessLister = context => {
   let latestList = null;
   return async () => {

@@ -1,5 +1,8 @@
 import pLimit from 'p-limit';
-import { UserError } from '../../../functions/domain/errors';
+import {
+  SIGNED_OUT_MESSAGE,
+  UserError,
+} from '../../../functions/domain/errors';
 import { createId } from '../../utils/createId';
 import { Emitter } from '../../utils/Emitter';
 import { readAllJson, removeKeys, writeJson } from '../../utils/jsonStorage';
@@ -151,7 +154,7 @@ export class EditQueue extends Emitter {
 
   async #store(edits, metaFields = {}) {
     if (this.#isClosed) {
-      throw new UserError('Sign in again to continue', 'unauthenticated');
+      throw new UserError(SIGNED_OUT_MESSAGE, 'unauthenticated');
     }
     const meta = { ...this.#meta, ...metaFields };
     await writeJson(this.#storage, [
