@@ -220,3 +220,16 @@ test('the booking pages pass axe', async ({ page, account }) => {
   await expect(page).toHaveTitle('Booking requested');
   await expectNoAxeViolations(page);
 });
+
+test('a day is at least 44 px wide on a 320 px screen', async ({
+  visitorPage,
+  account,
+}) => {
+  await openMondayBookings(account);
+  await visitorPage.setViewportSize({ width: 320, height: 640 });
+  await visitorPage.goto(`/${account.slug}/book`);
+  const { width } = await getLink(visitorPage, /^Monday/)
+    .first()
+    .boundingBox();
+  expect(width).toBeGreaterThanOrEqual(44);
+});

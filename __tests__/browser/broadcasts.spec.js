@@ -77,6 +77,7 @@ test('three taps take a job with a photo from in progress to live', async ({
     status: 'in_progress',
     completedAt: null,
   });
+  await page.setViewportSize({ width: 320, height: 640 });
   await signIn(page, account);
   await openContact(page, 'Avery Sample');
   await getJobRow(page).first().click();

@@ -38,6 +38,7 @@ test('acceptance check 3: a name alone is refused, and saves with a phone', asyn
   await getField(page, 'Name').fill(INES.name);
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Add a phone or email')).toBeVisible();
+  await expect(getField(page, 'Email')).toBeVisible();
   await expectNoAxeViolations(page);
   await getField(page, 'Phone').fill('3035550142');
   await getButton(page, 'Save').click();
@@ -100,6 +101,22 @@ test('a new number and request can be added to a known customer', async ({
   await getButton(page, 'Back').click();
   await getButton(page, 'Add lead').click();
   await expect(getField(page, 'Name')).toHaveValue('');
+});
+
+test("a known person's new number can become their main phone", async ({
+  page,
+  account,
+}) => {
+  await account.createRecord('contacts', INES);
+  await signInAndFill(page, account);
+  await getButton(page, 'Add lead').click();
+  await getField(page, 'Name').fill('ines');
+  await getField(page, 'Phone').fill('720 555 0100');
+  await getButton(page, 'Add this number to them').click();
+  await getButton(page, 'Make main phone').click();
+  await expectRecords(account, 'contacts').toMatchObject([
+    { phone: '720 555 0100', morePhones: [{ value: INES.phone }] },
+  ]);
 });
 
 test('a person can be added from the contact picker', async ({

@@ -192,6 +192,16 @@ test('case O2: a payment refused while the server is unreachable is not applied 
   expect(await account.queryRecords('payments')).toHaveLength(1);
 });
 
+test('a mistyped payment can be removed', async ({ page, account }) => {
+  await createSentInvoice(account);
+  await signIn(page, account);
+  await openInvoice(page);
+  await getButton(page, 'Record cash or check').click();
+  await submitSheet(page, { Amount: '1330' }, 'Record');
+  await confirmAction(page, 'Remove payment of $1,330.00', 'Remove');
+  await expect(getButton(page, 'Void invoice')).toBeVisible();
+});
+
 test('Resend emails the invoice again', async ({ page, account }) => {
   const lead = await createLead(account);
   await createSentInvoice(account, { contactId: lead.id });

@@ -1,6 +1,7 @@
 import {
   expect,
   expectNoAxeViolations,
+  expectRecords,
   getButton,
   getDetailValue,
   getField,
@@ -40,4 +41,27 @@ test('Undo restores a removed line', async ({ page }) => {
   await expect(getDetailValue(page, /^Total$/)).toHaveText('$0.00');
   await getButton(page, 'Undo').click();
   await expect(getDetailValue(page, /^Total$/)).toHaveText('$80.00');
+});
+
+test('a tax rate set from the first quote applies to it and to the account', async ({
+  page,
+  account,
+}) => {
+  await submitSheet(page, { Name: 'Repipe', 'Unit price': '100' });
+  await getButton(page, 'Charge tax? Set your rate').click();
+  await submitSheet(page, { 'Tax rate (%)': '8' });
+  await expect(getDetailValue(page, /^Total$/)).toHaveText('$108.00');
+  await expectRecords(account, 'accounts').toMatchObject([{ taxRatePct: 8 }]);
+});
+
+test('an item created in the library sheet becomes a line', async ({
+  page,
+}) => {
+  for (const name of ['Cancel', 'From library', 'New line item']) {
+    await getButton(page, name).click();
+  }
+  await expectNoAxeViolations(page);
+  await submitSheet(page, { Name: 'Labor', 'Unit price': '85' });
+  await getButton(page, 'Done').click();
+  await expect(getDetailValue(page, /^Total$/)).toHaveText('$85.00');
 });

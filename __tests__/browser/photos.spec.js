@@ -173,3 +173,26 @@ test('deleting a published photo takes it off the web and removes its bytes', as
   await expect.poll(() => countStoredFiles(account, photo.storageKey)).toBe(0);
   expect((await fetch(url)).status).toBe(404);
 });
+
+test('a failed upload can be retried from another screen', async ({
+  page,
+  account,
+}) => {
+  await blockMediaApi(page);
+  await pickPhotos(page, 'Library: after photo');
+  await getButton(page, RETRY_LABEL).waitFor();
+  await getButton(page, 'Back').click();
+  await expect(getText(page, "1 photo didn't upload")).toBeVisible();
+  await unblockMediaApi(page);
+  await getButton(page, 'Retry').click();
+  await expectUploadCount(account, 1);
+});
+
+test('Sign out counts unsent photos', async ({ page }) => {
+  await page.context().setOffline(true);
+  await pickPhotos(page, 'Library: after photo');
+  await getText(page, 'Uploads when you').waitFor();
+  await page.reload();
+  await openFromMore(page, 'Sign out');
+  await expect(getText(page, '1 unsent photo')).toBeVisible();
+});

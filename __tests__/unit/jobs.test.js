@@ -3,6 +3,7 @@ import { HOUR_MS, getInstant } from '../../functions/domain/dates.js';
 import {
   buildAgenda,
   listOverlappingJobs,
+  listOverdueJobs,
   listTodayJobs,
   listWeekDates,
 } from '../../functions/domain/jobs/agenda.js';
@@ -186,4 +187,18 @@ describe('the completion plan', () => {
   ])('given %j offers a review request: %s', (records, expected) => {
     expect(buildPlan(records).sendReviewRequest.isOffered).toBe(expected);
   });
+});
+
+test('only a scheduled job that ended before today is overdue', () => {
+  const midnight = Date.parse('2027-03-05T07:00:00Z');
+  const overdueJob = { status: 'scheduled', start: 0, end: midnight };
+  const jobs = [
+    overdueJob,
+    { ...overdueJob, end: midnight + 1 },
+    { ...overdueJob, status: 'completed' },
+    { ...overdueJob, start: null, end: null },
+  ];
+  expect(listOverdueJobs(jobs, '2027-03-05', 'America/Denver')).toEqual([
+    overdueJob,
+  ]);
 });

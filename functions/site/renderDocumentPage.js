@@ -5,6 +5,7 @@ import {
   formatDocumentName,
   listTotalRows,
 } from '../domain/billing/documents.js';
+import { formatDetail } from '../domain/contacts/details.js';
 import { formatDate, formatInstant } from '../domain/dates.js';
 import { computeLineTotal, formatMoney } from '../domain/money.js';
 import { joinParts } from '../domain/text.js';
@@ -20,7 +21,14 @@ const buildBadge = status => {
 };
 
 /** The allow-list of what a customer sees of a quote or an invoice. */
-const buildDocumentView = ({ kind, record, status, contact, timezone }) => {
+const buildDocumentView = ({
+  kind,
+  record,
+  status,
+  contact,
+  job,
+  timezone,
+}) => {
   const { dateField, dateLabel } = DOCUMENT_KINDS[kind];
   return {
     name: formatDocumentName(kind, record),
@@ -31,6 +39,14 @@ const buildDocumentView = ({ kind, record, status, contact, timezone }) => {
         label: 'For',
         value: joinParts([...new Set([contact.name, contact.company])], ', '),
       },
+      ...(job?.address
+        ? [
+            {
+              label: 'Work at',
+              value: formatDetail({ value: job.address, town: job.town }),
+            },
+          ]
+        : []),
       { label: 'Date', value: formatInstant(record.sentAt, timezone) },
       { label: dateLabel, value: formatDate(record[dateField]) },
     ],
@@ -56,6 +72,7 @@ export const renderDocumentPage = async (
     record,
     status,
     contact,
+    job: await reader.findRecord('jobs', record.jobId),
     timezone: account.timezone,
   });
   renderPage(response, kind, {

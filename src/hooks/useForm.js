@@ -7,12 +7,13 @@ import { useAccountData } from '../context/SessionContext';
 const pickFields = (values, fields) =>
   Object.fromEntries(fields.map(field => [field, values[field]]));
 
-/** A draft holds only the changed fields, so the others follow the record while it waits. */
-const buildDraft = (baseValues, values) => {
-  const fields = Object.keys(values).filter(
+/** By default a draft holds only the changed fields, so the others follow the record while it waits. */
+const buildDraft = (baseValues, values, keepsAllFields) => {
+  const changedFields = Object.keys(values).filter(
     field => !dequal(values[field], baseValues[field]),
   );
-  return fields.length > 0
+  const fields = keepsAllFields ? Object.keys(values) : changedFields;
+  return changedFields.length > 0
     ? {
         baseValues: pickFields(baseValues, fields),
         values: pickFields(values, fields),
@@ -24,6 +25,8 @@ const buildDraft = (baseValues, values) => {
  * Formik, plus a draft that survives a restart when `draftKey` is given. `initialValues` are
  * read once. `onSubmit(values, baseValues)` gets the values cast by `schema` and the values
  * that editing began from. An error that it throws becomes `form.status`.
+ * `keepsAllFields` is for a new record whose `initialValues` vary: its draft is restored whole,
+ * so it never mixes with the initial values of another record.
  */
 export const useForm = ({
   draftKey,
@@ -31,6 +34,7 @@ export const useForm = ({
   schema,
   onSubmit,
   clearsOnSubmit = false,
+  keepsAllFields = false,
 }) => {
   const drafts = useAccountData()?.drafts;
   const [openingValues] = useState(initialValues);
@@ -73,13 +77,13 @@ export const useForm = ({
     if (!draftKey) {
       return;
     }
-    const draft = buildDraft(baseValuesRef.current, values);
+    const draft = buildDraft(baseValuesRef.current, values, keepsAllFields);
     if (draft) {
       drafts.saveDraft(draftKey, draft);
     } else {
       drafts.removeDraft(draftKey);
     }
-  }, [drafts, draftKey, values]);
+  }, [drafts, draftKey, keepsAllFields, values]);
 
   return {
     ...formik,

@@ -1,7 +1,9 @@
 import {
   extractContactFields,
   getAddedDetailFields,
+  getPromotedDetailFields,
   isMessageWithDetails,
+  suggestTitle,
 } from '../../../functions/domain/contacts/capture.js';
 import { contactSchema } from '../../../functions/domain/contacts/schema.js';
 import { parseInput } from '../../../functions/domain/fields.js';
@@ -101,4 +103,46 @@ describe('adding typed details to a known contact', () => {
       expected,
     );
   });
+});
+
+describe('getPromotedDetailFields', () => {
+  const work = { label: 'Work', value: '555-0101' };
+
+  test('swaps the value and label with the primary ones', () => {
+    const contact = {
+      phone: '555-0100',
+      phoneLabel: 'Home',
+      morePhones: [work],
+    };
+    expect(getPromotedDetailFields(contact, 'morePhones', 0)).toEqual({
+      phone: '555-0101',
+      phoneLabel: 'Work',
+      morePhones: [{ label: 'Home', value: '555-0100' }],
+    });
+  });
+
+  test('adds no list item for an empty primary value', () => {
+    const contact = { phone: '', phoneLabel: '', morePhones: [work] };
+    expect(
+      getPromotedDetailFields(contact, 'morePhones', 0).morePhones,
+    ).toEqual([]);
+  });
+});
+
+describe('suggestTitle', () => {
+  test("returns an open lead's short need", () => {
+    expect(suggestTitle({ stage: 'new', need: 'Fence gate' })).toBe(
+      'Fence gate',
+    );
+  });
+
+  test.each([
+    null,
+    { stage: 'won', need: 'Fence gate' },
+    { stage: 'new', need: 'Fence\nGate' },
+    { stage: 'new', need: 'Call me on 303-555-0142' },
+    { stage: 'new', need: 'x'.repeat(61) },
+  ])('returns no title for %j', contact =>
+    expect(suggestTitle(contact)).toBe(''),
+  );
 });

@@ -10,6 +10,9 @@ export const PAYMENT_METHOD_LABELS = {
   online: 'Online',
 };
 
+export const isManualPayment = ({ method }) =>
+  MANUAL_PAYMENT_METHODS.includes(method);
+
 export const isUnpaid = invoice => computeBalance(invoice) > 0;
 
 export const isOverdue = (invoice, today) =>

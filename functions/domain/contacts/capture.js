@@ -9,6 +9,7 @@ import {
   listEmails,
   listPhones,
 } from './details.js';
+import { hasOpenStage } from './stages.js';
 
 const EMAIL_CANDIDATE = /\w[\w.%+'-]{0,63}@[\w-]+(\.[\w-]+)+/g;
 // Seven-digit numbers and unassigned area codes, which libphonenumber does not report.
@@ -16,6 +17,7 @@ const US_PHONE_CANDIDATE =
   /(\(\d{3}\) ?|\b\d{3}[ .-])?\b\d{3}[ .-]\d{4}\b|\b\d{10}\b/;
 const WORD = /[a-z]{2,}/gi;
 const MIN_MESSAGE_WORD_COUNT = 2;
+const MAX_SUGGESTED_TITLE_LENGTH = 60;
 const INTRODUCTION =
   /\b(?:[Tt]his is|[Mm]y name is) ([A-ZÀ-Þ][A-Za-zÀ-ž'’-]+(?: [A-ZÀ-Þ][A-Za-zÀ-ž'’-]+)?)/;
 
@@ -100,6 +102,22 @@ export const getAddedDetailFields = (contact, typed) => {
   return fields;
 };
 
+/** Returns the fields that swap the primary phone or email of `contact` with `contact[listField][index]`. */
+export const getPromotedDetailFields = (contact, listField, index) => {
+  const { field, labelField } = DETAIL_TYPES.find(
+    type => type.listField === listField,
+  );
+  const promoted = contact[listField][index];
+  const demoted = { label: contact[labelField], value: contact[field] };
+  return {
+    [field]: promoted.value,
+    [labelField]: promoted.label,
+    [listField]: contact[listField]
+      .map(detail => (detail === promoted ? demoted : detail))
+      .filter(({ value }) => value),
+  };
+};
+
 /** Returns whether `text` is a sentence with a phone or email in it, and not one field's value. */
 export const isMessageWithDetails = text => {
   if ((text.match(WORD)?.length ?? 0) < MIN_MESSAGE_WORD_COUNT) {
@@ -108,3 +126,13 @@ export const isMessageWithDetails = text => {
   const { phone, email } = extractContactFields(text);
   return Boolean(phone || email);
 };
+
+/** Returns the open need of `contact` as the title of a quote or job, or '' when it reads like a message. */
+export const suggestTitle = contact =>
+  contact &&
+  hasOpenStage(contact) &&
+  contact.need.length <= MAX_SUGGESTED_TITLE_LENGTH &&
+  !contact.need.includes('\n') &&
+  !isMessageWithDetails(contact.need)
+    ? contact.need
+    : '';

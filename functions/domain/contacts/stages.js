@@ -6,7 +6,7 @@ const OPEN_STAGES = ['new', 'contacted', 'quoted'];
 const QUOTE_FOLLOW_UP_DAYS = 3;
 const NO_REMINDERS = { waitingSince: null, followUpOn: null };
 
-const hasOpenStage = contact => OPEN_STAGES.includes(contact.stage);
+export const hasOpenStage = contact => OPEN_STAGES.includes(contact.stage);
 
 const advanceNewStage = contact =>
   contact.stage === 'new' ? { stage: 'contacted' } : {};

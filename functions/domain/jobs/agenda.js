@@ -46,6 +46,17 @@ export const listTodayJobs = (jobs, today, timezone) => {
     .sort(compareByStart);
 };
 
+/** Returns the jobs that ended before `today` and are still scheduled, oldest first. */
+export const listOverdueJobs = (jobs, today, timezone) => {
+  const midnight = getInstant(today, 0, timezone);
+  return jobs
+    .filter(
+      ({ status, end }) =>
+        status === 'scheduled' && end !== null && end <= midnight,
+    )
+    .sort(compareByStart);
+};
+
 /** Returns the blocking jobs that overlap `range`, without the job whose id is `range.id`. */
 export const listOverlappingJobs = (jobs, range) =>
   jobs

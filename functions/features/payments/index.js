@@ -1,11 +1,12 @@
 import * as logger from 'firebase-functions/logger';
 import * as yup from 'yup';
 import { AccountReader } from '../../db/AccountReader.js';
-import { isUnpaid } from '../../domain/billing/invoices.js';
+import { isManualPayment, isUnpaid } from '../../domain/billing/invoices.js';
 import { paymentSchema } from '../../domain/billing/schemas.js';
 import { SERVER_ID_PREFIX } from '../../domain/collections.js';
 import { UserError } from '../../domain/errors.js';
-import { applyPayment } from './applyPayment.js';
+import { idField } from '../../domain/fields.js';
+import { applyPayment, revertPayment } from './applyPayment.js';
 import { setGatewayAccount } from './paymentAccount.js';
 
 /** Records cash or a check. The amount may exceed the balance. */
@@ -20,6 +21,19 @@ const recordPayment = {
       id: `${SERVER_ID_PREFIX}${requestKey}`,
       ...fields,
     });
+  },
+};
+
+/** Removes cash or a check that was recorded by mistake. */
+const removePayment = {
+  schema: yup.object({ paymentId: idField }),
+  async run(transaction, { paymentId }) {
+    const payment = await transaction.getRecord('payments', paymentId);
+    if (!isManualPayment(payment)) {
+      throw new UserError("An online payment can't be removed");
+    }
+    const invoice = await transaction.getRecord('invoices', payment.invoiceId);
+    revertPayment(transaction, invoice, payment);
   },
 };
 
@@ -65,6 +79,7 @@ const disconnectPaymentAccount = {
 export default {
   commands: {
     recordPayment,
+    removePayment,
     getPaymentSetup,
     connectPaymentAccount,
     disconnectPaymentAccount,

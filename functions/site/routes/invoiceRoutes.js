@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import * as logger from 'firebase-functions/logger';
-import { isOverdue } from '../../domain/billing/invoices.js';
+import { isOverdue, isUnpaid } from '../../domain/billing/invoices.js';
 import { formatDate } from '../../domain/dates.js';
 import { buildLinkUrl } from '../../domain/links.js';
 import { computeBalance, formatMoney } from '../../domain/money.js';
@@ -52,6 +52,7 @@ export const createInvoiceRouter = context => {
         SETTLED_NOTICES[invoice.status] ?? buildBalanceNotice(invoice, today),
       balance: formatMoney(balanceCents),
       canPay,
+      paysDirectly: isUnpaid(invoice) && !canPay,
       // The customer is back from a checkout for this balance, and its confirmation has not arrived.
       refreshUrl:
         canPay &&

@@ -1,15 +1,15 @@
 .days {
   display: grid;
   grid-template-columns: repeat(7, minmax(0, 1fr));
-  gap: 3px;
   margin-inline: -8px;
   text-align: center;
 }
 .day {
   display: grid;
   place-items: center;
-  min-height: 44px;
-  border-radius: 10px;
+  min-height: 48px;
+  border: 2px solid #fff;
+  border-radius: 12px;
 }
 a.day {
   background: var(--tint);
@@ -35,13 +35,26 @@ a.day:is([aria-current], :hover, :active) {
 }
 .chosen-slot {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 12px;
+  gap: 0 12px;
 }
 .chosen-slot a {
   flex: none;
   padding-block: 12px;
   color: inherit;
   font-weight: 600;
+}
+/* Seven 44 px targets need the full width of a narrow phone. */
+@media (max-width: 374px) {
+  .card:has(.days) {
+    margin-inline: -16px;
+    padding-inline: 16px;
+    border-inline: 0;
+    border-radius: 0;
+  }
+  .days {
+    margin-inline: -12px;
+  }
 }

@@ -22,7 +22,7 @@ const Header = ({ title, subtitle, action, isTab }) => {
           role="heading"
           aria-level={1}
           variant={isTab ? 'heading' : 'section'}
-          numberOfLines={1}
+          numberOfLines={isTab ? 1 : 2}
         >
           {title}
         </AppText>

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../functions/domain/text';
+import { useRetryUploads, useUploadCount } from '../../services/api/mediaApi';
 import { useSyncStatus } from '../../services/api/syncApi';
 import Banner from './Banner';
 
@@ -9,6 +10,8 @@ const SyncBanner = () => {
   const route = useRoute();
   const { isOffline, isStorageFull, pendingCount, parkedCount } =
     useSyncStatus();
+  const failedUploadCount = useUploadCount('failed');
+  const retryUploads = useRetryUploads();
 
   if (parkedCount > 0 && route.name !== 'NeedsAttention') {
     return (
@@ -38,6 +41,16 @@ const SyncBanner = () => {
         ? `${formatCount(pendingCount, 'change')} will sync when you're connected.`
         : 'Your work is saved on this phone.';
     return <Banner text={`Offline. ${detail}`} style={styles.banner} />;
+  }
+  if (failedUploadCount > 0) {
+    return (
+      <Banner
+        tone="red"
+        text={`${formatCount(failedUploadCount, 'photo')} didn't upload`}
+        action={{ label: 'Retry', onPress: retryUploads }}
+        style={styles.banner}
+      />
+    );
   }
   return null;
 };

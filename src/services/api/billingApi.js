@@ -60,7 +60,7 @@ export const useSendDocument = kind => {
   };
 };
 
-/** `data` is `{openQuoteCount, quotedCents, unpaidInvoiceCount, totalDueCents}`. */
+/** `data` is `{openQuoteCount, quotedCents, draftInvoiceCount, unpaidInvoiceCount, totalDueCents}`. */
 export const useBillingSummary = () => {
   const today = useToday();
   return useRecordQuery({
@@ -75,6 +75,8 @@ export const useBillingSummary = () => {
       return {
         openQuoteCount: openQuotes.length,
         quotedCents: sumBy(openQuotes, quote => quote.totalCents),
+        draftInvoiceCount: records.listRecordsBy('invoices', 'status', 'draft')
+          .length,
         unpaidInvoiceCount: unpaidInvoices.length,
         totalDueCents: sumBy(unpaidInvoices, computeBalance),
       };

@@ -1,5 +1,8 @@
 import { listCallBacks } from '../../../functions/domain/contacts/callBacks';
-import { getAddedDetailFields } from '../../../functions/domain/contacts/capture';
+import {
+  getAddedDetailFields,
+  getPromotedDetailFields,
+} from '../../../functions/domain/contacts/capture';
 import {
   HISTORY_COLLECTIONS,
   buildHistory,
@@ -68,6 +71,14 @@ export const useAddToContact = () =>
         values.note,
       ]),
     ];
+  });
+
+/** Takes `{contactId, index}` and makes `morePhones[index]` the primary phone. */
+export const usePromotePhone = () =>
+  useSaveChanges(({ contactId, index }, records) => {
+    const contact = records.getRecord('contacts', contactId);
+    const fields = getPromotedDetailFields(contact, 'morePhones', index);
+    return [buildUpdateChange('contacts', contact, fields)];
   });
 
 /** Takes `{contact, values}`, where `contact` is the record as the user saw it. */

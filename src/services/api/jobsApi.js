@@ -2,6 +2,7 @@ import { compareOldestFirst } from '../../../functions/domain/arrays';
 import { getStageFields } from '../../../functions/domain/contacts/stages';
 import {
   buildAgenda,
+  listOverdueJobs,
   listOverlappingJobs,
   listTodayJobs,
   listWeekDates,
@@ -70,6 +71,22 @@ export const useUnscheduledJobs = () =>
         .sort(compareOldestFirst),
   });
 
+export const useOverdueJobs = () => {
+  const { timezone } = useAccount();
+  const today = useToday();
+  return useRecordQuery({
+    name: 'overdueJobs',
+    params: { today, timezone },
+    collections: ['jobs'],
+    select: records =>
+      listOverdueJobs(
+        records.listRecordsBy('jobs', 'status', 'scheduled'),
+        today,
+        timezone,
+      ),
+  });
+};
+
 /** `range` is `{id, start, end}`, where `id` is the job being moved, if any. */
 export const useOverlappingJobs = range =>
   useRecordQuery({
@@ -131,8 +148,11 @@ export const useCompletionPlan = job => {
   });
 };
 
-/** Returns the contact change, if any, for a `job` that has just been scheduled or completed. */
-const buildStageChanges = (records, job, today) => {
+/**
+ * Returns the contact change, if any, for a `job` that has just been scheduled or completed:
+ * the stage, and the job's address for a contact who has none.
+ */
+const buildContactChanges = (records, job, today) => {
   const contact = records.getRecord('contacts', job.contactId);
   if (!contact) {
     return [];
@@ -142,7 +162,13 @@ const buildStageChanges = (records, job, today) => {
     job.status === 'completed'
       ? getCompletionStageFields(contact, job.completedAt, clock)
       : getStageFields(contact, 'won', clock);
-  return [buildUpdateChange('contacts', contact, fields)];
+  const addressFields =
+    job.address && !contact.address
+      ? { address: job.address, town: job.town || contact.town }
+      : {};
+  return [
+    buildUpdateChange('contacts', contact, { ...fields, ...addressFields }),
+  ];
 };
 
 /** Takes `{values, isPast}` and resolves to the new job's id. */
@@ -154,7 +180,7 @@ export const useCreateJob = () => {
     const job = isPast ? getPastJobFields(fields, Date.now()) : fields;
     return [
       buildCreateChange('jobs', createId(), job),
-      ...buildStageChanges(records, job, today),
+      ...buildContactChanges(records, job, today),
     ];
   });
 };
@@ -173,7 +199,7 @@ export const useUpdateJob = job => {
     const isNewlyScheduled = needsScheduling(job) && fields.start !== null;
     return [
       buildUpdateChange('jobs', baseJob, fields),
-      ...(isNewlyScheduled ? buildStageChanges(records, fields, today) : []),
+      ...(isNewlyScheduled ? buildContactChanges(records, fields, today) : []),
     ];
   });
 };
@@ -185,7 +211,7 @@ export const useCompleteJob = job => {
     const fields = { status: 'completed', completedAt: Date.now(), ...consent };
     return [
       buildUpdateChange('jobs', job, fields),
-      ...buildStageChanges(records, { ...job, ...fields }, today),
+      ...buildContactChanges(records, { ...job, ...fields }, today),
     ];
   });
 };

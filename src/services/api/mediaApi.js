@@ -36,6 +36,12 @@ export const useUploadStatus = keys => {
   );
 };
 
+/** Returns the number of photos on this device whose upload has `status`. */
+export const useUploadCount = status => {
+  const queue = useUploadQueue();
+  return useSyncExternalStore(queue.subscribe, () => queue.countPhotos(status));
+};
+
 export const useRetryUploads = () => {
   const queue = useUploadQueue();
   return () => queue.retryFailed();

@@ -12,6 +12,9 @@ export const useInvoicePayments = invoiceId =>
 
 export const useRecordPayment = () => useCommand('recordPayment');
 
+/** Takes `{paymentId}`. */
+export const useRemovePayment = () => useCommand('removePayment');
+
 /** `data` is `{hasGateway}`, or undefined until the server has answered. */
 export const usePaymentSetup = () => {
   const { firebase } = useServices();

@@ -41,6 +41,10 @@ export class UploadQueue extends Emitter {
     return this.#entriesByKey.get(key)?.status ?? 'uploaded';
   }
 
+  countPhotos(status) {
+    return this.#listKeys(status).length;
+  }
+
   /** Resolves once the photo is stored on the device. */
   async addPhoto(key, base64) {
     await this.#load();

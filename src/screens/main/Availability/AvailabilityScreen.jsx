@@ -15,6 +15,7 @@ import {
   useSaveAvailability,
 } from '../../../services/api/availabilityApi';
 import { showToast } from '../../../utils/toast';
+import { formatTimezone } from '../Settings/timezones';
 import WeeklyHoursPanel from './WeeklyHoursPanel';
 
 const AvailabilityForm = ({ navigation, rows }) => {
@@ -35,7 +36,7 @@ const AvailabilityForm = ({ navigation, rows }) => {
     <FormScreen
       form={form}
       title="Availability"
-      subtitle={`Time zone: ${timezone.replace(/_/g, ' ')}`}
+      subtitle={`Time zone: ${formatTimezone(timezone)}`}
     >
       <Banner
         tone="blue"

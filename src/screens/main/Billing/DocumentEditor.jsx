@@ -28,8 +28,9 @@ import { showErrorToast } from '../../../utils/toast';
 import ChannelPicker from './ChannelPicker';
 import DeleteDraftButton from './DeleteDraftButton';
 import { closeEditor } from './documentRoutes';
+import EditorTotals from './EditorTotals';
 import LinesField from './LinesField';
-import TotalsPanel from './TotalsPanel';
+
 import { useChannelChoice } from './useChannelChoice';
 
 const buildFormValues = (schema, fields) => ({
@@ -129,11 +130,15 @@ const DocumentEditor = ({
           form={form}
           name="title"
           label="Title"
-          placeholder="What the work is"
+          placeholder="What is the work?"
         />
       </Card>
-      <LinesField form={form} taxRatePct={totals?.taxRatePct} />
-      {totals && <TotalsPanel record={totals} />}
+      <LinesField
+        form={form}
+        draftKey={draftKey}
+        taxRatePct={totals?.taxRatePct}
+      />
+      {totals && <EditorTotals form={form} totals={totals} />}
       <Card>
         <ButtonRow minWidth={140}>
           <TextField

@@ -15,9 +15,9 @@ const NEW_LINE_VALUES = {
 };
 
 /** Edits `line`, or types a custom one when there is none. */
-const LineSheet = ({ line, onSave, onRemove, onClose }) => {
+const LineSheet = ({ line, draftKey, onSave, onRemove, onClose }) => {
   const form = useForm({
-    draftKey: line ? undefined : 'line:new',
+    draftKey: line ? undefined : draftKey,
     initialValues: line
       ? {
           ...line,

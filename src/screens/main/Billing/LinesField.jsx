@@ -12,8 +12,8 @@ import LibrarySheet from '../LineItems/LibrarySheet';
 import LineRow from './LineRow';
 import LineSheet from './LineSheet';
 
-/** Edits the `lines` of `form`. */
-const LinesField = ({ form, taxRatePct }) => {
+/** Edits the `lines` of `form`, whose draft is stored under `draftKey`. */
+const LinesField = ({ form, draftKey, taxRatePct }) => {
   const { value: lines, error, setValue } = getFieldState(form, 'lines');
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
   const [editedIndex, setEditedIndex] = useState(null);
@@ -82,6 +82,7 @@ const LinesField = ({ form, taxRatePct }) => {
       {editedIndex !== null && (
         <LineSheet
           line={lines[editedIndex]}
+          draftKey={`${draftKey}:line`}
           onSave={line => changeLines(setLine(lines, editedIndex, line))}
           onRemove={removeEditedLine}
           onClose={() => setEditedIndex(null)}

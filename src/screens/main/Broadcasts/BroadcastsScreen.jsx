@@ -2,8 +2,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import Banner from '../../../components/Ui/Banner';
-import Button from '../../../components/Ui/Button';
 import Chips from '../../../components/Ui/Chips';
+import IconButton from '../../../components/Ui/IconButton';
 import PagedList from '../../../components/Ui/PagedList';
 import Screen from '../../../components/Ui/Screen';
 import { useBroadcastPages } from '../../../services/api/broadcastsApi';
@@ -13,7 +13,7 @@ import BroadcastRow from './BroadcastRow';
 const FILTERS = [
   { value: null, label: 'All', emptyTitle: 'Show off your work' },
   { value: true, label: 'Published', emptyTitle: 'Nothing published' },
-  { value: false, label: 'Drafts', emptyTitle: 'No drafts' },
+  { value: false, label: 'Draft', emptyTitle: 'No drafts' },
 ];
 
 const BroadcastsScreen = ({ navigation }) => {
@@ -22,6 +22,7 @@ const BroadcastsScreen = ({ navigation }) => {
   const { data: page } = useBusinessPage();
   const hasHiddenPosts =
     page?.published === false && list.rows.some(row => row.published);
+  const openNewBroadcast = () => navigation.navigate('NewBroadcast');
 
   return (
     <Screen
@@ -35,11 +36,12 @@ const BroadcastsScreen = ({ navigation }) => {
           onSelect={setPublished}
         />
       }
-      footer={
-        <Button
+      headerAction={
+        <IconButton
           label="New broadcast"
           icon={Plus}
-          onPress={() => navigation.navigate('NewBroadcast')}
+          variant="primary"
+          onPress={openNewBroadcast}
         />
       }
     >
@@ -62,6 +64,7 @@ const BroadcastsScreen = ({ navigation }) => {
           title: FILTERS.find(({ value }) => value === published).emptyTitle,
           message:
             "A broadcast puts a finished job on your web page, with its photos and area but never the customer's name or address.",
+          action: { label: 'Post a finished job', onPress: openNewBroadcast },
         }}
       />
     </Screen>

@@ -38,7 +38,7 @@ const ContactDetailScreen = ({ navigation, route }) => {
           <IconButton
             label="Edit"
             icon={Pencil}
-            variant="tinted"
+            variant="outline"
             onPress={() => navigation.navigate('ContactForm', { contactId })}
           />
         </>

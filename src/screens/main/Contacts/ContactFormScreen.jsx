@@ -24,6 +24,7 @@ const ContactForm = ({ navigation, contact, query }) => {
   const { mutateAsync: updateContact } = useUpdateContact();
   const form = useForm({
     draftKey: `contact:${contact?.id ?? 'new'}`,
+    keepsAllFields: !contact,
     initialValues: buildFormValues(contact ?? convertQueryToFields(query)),
     schema: contactFormSchema,
     onSubmit: async (formValues, baseValues) => {
@@ -39,8 +40,9 @@ const ContactForm = ({ navigation, contact, query }) => {
   });
 
   const [isExpanded, setIsExpanded] = useState(contact !== null);
-  // A draft or a pasted message can fill a folded field.
-  if (!isExpanded && hasMoreDetails(form.values)) {
+  // A draft or a pasted message can fill a folded field, and "Add a phone or email" names one.
+  const isEmailNeeded = form.submitCount > 0 && form.values.phone === '';
+  if (!isExpanded && (hasMoreDetails(form.values) || isEmailNeeded)) {
     setIsExpanded(true);
   }
 
@@ -51,7 +53,7 @@ const ContactForm = ({ navigation, contact, query }) => {
         <MoreDetailFields form={form} />
       ) : (
         <Button
-          label="Email, address and more"
+          label="Email, address and source"
           icon={ChevronDown}
           variant="link"
           onPress={() => setIsExpanded(true)}

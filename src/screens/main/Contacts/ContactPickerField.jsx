@@ -1,9 +1,11 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import FieldFrame from '../../../components/Form/FieldFrame';
 import { getFieldState } from '../../../components/Form/getFieldState';
 import PickerBox from '../../../components/Form/PickerBox';
 import Sheet from '../../../components/Modal/Sheet';
+import AppText from '../../../components/Ui/AppText';
 import IconButton from '../../../components/Ui/IconButton';
 import SearchBox from '../../../components/Ui/SearchBox';
 import { useContact } from '../../../services/api/contactsApi';
@@ -57,8 +59,8 @@ const ContactPickerSheet = ({ onSelect, onClose }) => {
   );
 };
 
-/** The value is a contact id. */
-const ContactPickerField = ({ form, name, label }) => {
+/** The value is a contact id. `isFixed` shows only the name, for a form whose draft belongs to that contact. */
+const ContactPickerField = ({ form, name, label, isFixed = false }) => {
   const { value, error, setValue } = getFieldState(form, name);
   const { data: contact } = useContact(value);
   const [isOpen, setIsOpen] = useState(false);
@@ -68,6 +70,13 @@ const ContactPickerField = ({ form, name, label }) => {
     setValue(contactId);
   };
 
+  if (isFixed) {
+    return (
+      <FieldFrame label={label}>
+        <AppText variant="rowTitle">{contact?.name}</AppText>
+      </FieldFrame>
+    );
+  }
   return (
     <>
       <PickerBox

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getPromotedDetailFields } from '../../../../functions/domain/contacts/capture';
 import { MAX_ITEMS } from '../../../../functions/domain/limits';
 import TextField from '../../../components/Form/TextField';
 import Button from '../../../components/Ui/Button';
@@ -21,6 +22,11 @@ const DetailListFields = ({
   const details = form.values[name];
   const setDetails = value =>
     form.setFieldValue(name, value, form.submitCount > 0);
+  const promoteDetail = index =>
+    form.setValues({
+      ...form.values,
+      ...getPromotedDetailFields(form.values, name, index),
+    });
   const [hadPrimaryLabel] = useState(form.values[primaryLabelName] !== '');
   const blankDetail = { label: '', value: '', ...(hasTown && { town: '' }) };
 
@@ -70,6 +76,13 @@ const DetailListFields = ({
               label={`${itemTitle} label`}
               placeholder={labelPlaceholder}
             />
+            {!hasTown && detail.value !== '' && (
+              <Button
+                label={`Make this the main ${title.toLowerCase()}`}
+                variant="link"
+                onPress={() => promoteDetail(index)}
+              />
+            )}
           </View>
         );
       })}

@@ -12,6 +12,7 @@ const NewContactForm = ({ query, onCreate }) => {
   const { mutateAsync: createContact } = useCreateContact();
   const form = useForm({
     draftKey: 'contact:picker',
+    keepsAllFields: true,
     initialValues: {
       name: '',
       phone: '',

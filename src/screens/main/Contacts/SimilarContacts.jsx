@@ -7,11 +7,14 @@ import { parseInput } from '../../../../functions/domain/fields';
 import AppText from '../../../components/Ui/AppText';
 import Button from '../../../components/Ui/Button';
 import Row from '../../../components/Ui/Row';
-import { useAddToContact } from '../../../services/api/contactsApi';
+import {
+  useAddToContact,
+  usePromotePhone,
+} from '../../../services/api/contactsApi';
 import { useSimilarContacts } from '../../../services/api/searchApi';
 import { colors } from '../../../theme';
 import { joinDetails } from '../../../utils/joinDetails';
-import { showToast } from '../../../utils/toast';
+import { showErrorToast, showToast } from '../../../utils/toast';
 import { additionSchema, removeBlankRows } from './contactFormValues';
 
 /** Returns the label of the button that adds `values` to `contact`, or null when nothing is new. */
@@ -31,13 +34,27 @@ const SimilarContacts = ({ form }) => {
   const navigation = useNavigation();
   const contacts = useSimilarContacts(form.values);
   const { mutateAsync: addToContact, isPending } = useAddToContact();
+  const { mutateAsync: promotePhone } = usePromotePhone();
+
+  // Calls and texts use the main phone, and only the Pro knows whether the new number replaces it.
+  const buildPromoteAction = ({ id, morePhones }) => ({
+    label: 'Make main phone',
+    onPress: () =>
+      promotePhone({ contactId: id, index: morePhones.length }).catch(
+        showErrorToast,
+      ),
+  });
 
   const handleAdd = async contact => {
     try {
-      const values = parseInput(additionSchema, form.values);
-      await addToContact({ contact, values: removeBlankRows(values) });
+      const values = removeBlankRows(parseInput(additionSchema, form.values));
+      const { morePhones } = getAddedDetailFields(contact, values);
+      await addToContact({ contact, values });
       form.discardDraft();
-      showToast(`Added to ${contact.name}`);
+      showToast(
+        `Added to ${contact.name}`,
+        morePhones && buildPromoteAction(contact),
+      );
       navigation.replace('ContactDetail', { contactId: contact.id });
     } catch (error) {
       form.setStatus(getUserMessage(error));

@@ -11,8 +11,10 @@ import { useSearchWarmUp } from '../../../services/api/searchApi';
 import { useIsFilled } from '../../../services/api/syncApi';
 import BookingRequestsPanel from '../Bookings/BookingRequestsPanel';
 import BillingSummary from '../Invoices/BillingSummary';
+import JobReminderPanels from '../Jobs/JobReminderPanels';
 import ManualTextsPanel from '../Messages/ManualTextsPanel';
 import TodayJobsPanel from '../Jobs/TodayJobsPanel';
+import PageSetupPanel from '../WebPage/PageSetupPanel';
 import CallBackPanel from './CallBackPanel';
 import LeadFigures from './LeadFigures';
 import SourcesPanel from './SourcesPanel';
@@ -62,7 +64,9 @@ const HomeScreen = ({ navigation }) => {
       <ManualTextsPanel />
       <TodayJobsPanel />
       <CallBackPanel />
+      <JobReminderPanels />
       <BillingSummary />
+      <PageSetupPanel />
       <SourcesPanel onSelect={source => openContacts({ source })} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Send from 'lucide-react-native/icons/send';
 import { formatMoney } from '../../../../functions/domain/money';
 import AppText from '../../../components/Ui/AppText';
 import Avatar from '../../../components/Ui/Avatar';
@@ -21,8 +22,13 @@ const SummaryRow = ({ icon, count, ...rowProps }) => (
 
 const BillingSummary = () => {
   const navigation = useNavigation();
-  const { openQuoteCount, quotedCents, unpaidInvoiceCount, totalDueCents } =
-    useBillingSummary().data;
+  const {
+    openQuoteCount,
+    quotedCents,
+    unpaidInvoiceCount,
+    totalDueCents,
+    draftInvoiceCount,
+  } = useBillingSummary().data;
   return (
     <Panel title="Get paid">
       <SummaryRow
@@ -32,6 +38,15 @@ const BillingSummary = () => {
         count={openQuoteCount}
         onPress={() => navigation.navigate('Quotes', { status: 'sent' })}
       />
+      {draftInvoiceCount > 0 && (
+        <SummaryRow
+          icon={Send}
+          title="Invoices to send"
+          subtitle="Not billed yet"
+          count={draftInvoiceCount}
+          onPress={() => navigation.navigate('Invoices', { status: 'draft' })}
+        />
+      )}
       <SummaryRow
         icon={Receipt}
         title="Unpaid invoices"

@@ -32,7 +32,7 @@ const InvoicesScreen = ({ navigation, route }) => {
         message:
           'Mark a job complete, or open a job and choose Create invoice.',
         action: {
-          label: 'Open Calendar',
+          label: 'Open calendar',
           onPress: () => navigation.popTo('Tabs', { screen: 'Calendar' }),
         },
       }}

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   isBookingRequest,
   isOpenJob,
@@ -27,6 +27,7 @@ import JobSummaryCard from './JobSummaryCard';
 const JobDetailScreen = ({ navigation, route }) => {
   const { data: job } = useJob(route.params.jobId);
   const scrollRef = useRef(null);
+  const [openingStatus] = useState(job?.status);
 
   // The new status, and the offer to post a completed job, are at the top.
   useEffect(() => {
@@ -37,6 +38,9 @@ const JobDetailScreen = ({ navigation, route }) => {
     return <MissingRecordScreen title="Job" />;
   }
   const isRequest = isBookingRequest(job);
+  const isCompleted = job.status === 'completed';
+  // On a small phone, Publish fits on screen only above the summary.
+  const isJustCompleted = isCompleted && openingStatus !== 'completed';
   const openForm = () => navigation.navigate('JobForm', { jobId: job.id });
 
   return (
@@ -55,8 +59,10 @@ const JobDetailScreen = ({ navigation, route }) => {
         isRequest ? <BookingActions job={job} /> : <JobActions job={job} />
       }
     >
+      {isJustCompleted && <JobBroadcastSection job={job} />}
       <JobSummaryCard job={job} onSchedule={openForm} />
-      <JobBroadcastSection job={job} />
+      {isCompleted && <JobBillingSection job={job} />}
+      {!isJustCompleted && <JobBroadcastSection job={job} />}
       <Panel>
         <ContactRow contactId={job.contactId} />
       </Panel>
@@ -66,7 +72,7 @@ const JobDetailScreen = ({ navigation, route }) => {
       <DeliveryStatus recordId={job.id} />
       <JobLocationCard job={job} />
       <JobPhotosSection job={job} />
-      <JobBillingSection job={job} />
+      {!isCompleted && <JobBillingSection job={job} />}
       <JobReviewSection job={job} />
       {isOpenJob(job) && !isRequest && <CancelJobButton job={job} />}
     </Screen>

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { suggestTitle } from '../../../../functions/domain/contacts/capture';
 import { addDays } from '../../../../functions/domain/dates';
 import {
   EMPTY_LOCATION,
@@ -86,7 +87,7 @@ const NewJobForm = ({
     draftKey: `job:${isPast ? 'past' : 'new'}:${repeatJobId ?? contactId}`,
     initialValues: {
       contactId: repeatedJob?.contactId ?? contactId,
-      title: repeatedJob?.title ?? '',
+      title: repeatedJob?.title ?? (isPast ? '' : suggestTitle(initialContact)),
       service: repeatedJob?.service ?? '',
       location: getLocation(repeatedJob ?? initialContact ?? EMPTY_LOCATION),
       time: isPast
@@ -114,7 +115,12 @@ const NewJobForm = ({
       subtitle={isPast ? 'Nothing is sent to the customer' : undefined}
     >
       <Card>
-        <ContactPickerField form={form} name="contactId" label="Customer" />
+        <ContactPickerField
+          form={form}
+          name="contactId"
+          label="Customer"
+          isFixed={Boolean(repeatJobId ?? contactId)}
+        />
         <WorkFields form={form} />
       </Card>
       <JobTimeFields

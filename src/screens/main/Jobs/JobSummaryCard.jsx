@@ -1,5 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import { isOpenJob } from '../../../../functions/domain/jobs/status';
 import AppText from '../../../components/Ui/AppText';
@@ -50,7 +50,7 @@ const JobSummaryCard = ({ job, onSchedule }) => {
         )}
         <Button
           label="Add note"
-          icon={NotebookPen}
+          icon={StickyNote}
           variant="tinted"
           onPress={() => setIsAddingNote(true)}
         />

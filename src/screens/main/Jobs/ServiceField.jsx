@@ -10,7 +10,12 @@ const ServiceField = ({ form }) => {
   const suggestions = suggestServices(services, form.values.service);
   return (
     <View>
-      <TextField form={form} name="service" label="Service" />
+      <TextField
+        form={form}
+        name="service"
+        label="Service"
+        placeholder="Kind of work, for your web page"
+      />
       {suggestions.length > 0 && (
         <Chips
           isScrollable

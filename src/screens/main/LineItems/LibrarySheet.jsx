@@ -11,8 +11,8 @@ import Button from '../../../components/Ui/Button';
 import IconButton from '../../../components/Ui/IconButton';
 import LineItemList from './LineItemList';
 import LineItemRow from './LineItemRow';
-import LineItemSheet from './LineItemSheet';
 import LineItemToolbar from './LineItemToolbar';
+import NewLineItemForm from './NewLineItemForm';
 
 /** Each tap on an item adds one of it to `lines`, and the sheet stays open for the next. */
 const LibrarySheet = ({ lines, onChange, onClose }) => {
@@ -55,6 +55,19 @@ const LibrarySheet = ({ lines, onChange, onClose }) => {
     );
   };
 
+  const handleCreate = item => {
+    changeQuantity(item, 1);
+    setIsAdding(false);
+  };
+
+  // Both branches return a Sheet, so the one modal stays open between them.
+  if (isAdding) {
+    return (
+      <Sheet title="New line item" onClose={() => setIsAdding(false)}>
+        <NewLineItemForm query={query} onCreate={handleCreate} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title="Line-item library"
@@ -70,13 +83,6 @@ const LibrarySheet = ({ lines, onChange, onClose }) => {
       footer={<Button label="Done" onPress={onClose} />}
     >
       <LineItemList query={query} renderRow={renderRow} onAdd={startAdding} />
-      {isAdding && (
-        <LineItemSheet
-          newName={query.trim()}
-          onSave={item => changeQuantity(item, 1)}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
     </Sheet>
   );
 };

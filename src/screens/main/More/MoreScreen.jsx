@@ -19,6 +19,7 @@ import Row from '../../../components/Ui/Row';
 import Screen from '../../../components/Ui/Screen';
 import { useAccount } from '../../../context/AccountContext';
 import { useSignOut } from '../../../services/api/authApi';
+import { useUploadCount } from '../../../services/api/mediaApi';
 import { useSyncStatus } from '../../../services/api/syncApi';
 
 const MENU_SECTIONS = [
@@ -56,10 +57,15 @@ const MENU_SECTIONS = [
   },
 ];
 
-const describeSignOut = unsentCount =>
-  unsentCount > 0
-    ? `You have ${formatCount(unsentCount, 'unsent change')}. Unsent changes stay on this phone and sync when you sign in here again.`
+const describeSignOut = (changeCount, photoCount) => {
+  const unsentItems = [
+    changeCount > 0 && formatCount(changeCount, 'unsent change'),
+    photoCount > 0 && formatCount(photoCount, 'unsent photo'),
+  ].filter(Boolean);
+  return unsentItems.length > 0
+    ? `You have ${unsentItems.join(' and ')}. Anything unsent stays on this phone and syncs when you sign in here again.`
     : 'All your changes are synced. You will need a connection to sign in again.';
+};
 
 const MoreScreen = ({ navigation }) => {
   const account = useAccount();
@@ -67,6 +73,7 @@ const MoreScreen = ({ navigation }) => {
   const unsentCount = useSyncStatus(
     status => status.pendingCount + status.parkedCount,
   );
+  const unsentPhotoCount = useUploadCount('waiting') + useUploadCount('failed');
 
   return (
     <Screen title="More" subtitle={account.email}>
@@ -88,7 +95,7 @@ const MoreScreen = ({ navigation }) => {
         icon={LogOut}
         variant="outline"
         title="Sign out?"
-        message={describeSignOut(unsentCount)}
+        message={describeSignOut(unsentCount, unsentPhotoCount)}
         confirmLabel="Sign out"
         onConfirm={signOut.mutateAsync}
       />

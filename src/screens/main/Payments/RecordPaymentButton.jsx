@@ -57,7 +57,7 @@ const PaymentSheet = ({ invoice, onRecord, onClose }) => {
         kind="decimal"
         maxLength={MAX_AMOUNT_LENGTH}
         isRequired
-        hint={`${formatMoney(balanceCents)} is due. A recorded payment can't be removed.`}
+        hint={`${formatMoney(balanceCents)} is due.`}
       />
       {excessCents > 0 && !form.isSubmitting && (
         <Banner

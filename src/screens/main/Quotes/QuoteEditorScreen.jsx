@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
 import { getDefaultValidUntil } from '../../../../functions/domain/billing/quotes';
+import { suggestTitle } from '../../../../functions/domain/contacts/capture';
 import MissingRecordScreen from '../../../components/Ui/MissingRecordScreen';
 import { useAccount } from '../../../context/AccountContext';
 import { useToday } from '../../../hooks/useToday';
 import { useSaveDraft } from '../../../services/api/billingApi';
+import { useContact } from '../../../services/api/contactsApi';
 import { useQuote, useReviseQuote } from '../../../services/api/quotesApi';
 import DocumentEditor from '../Billing/DocumentEditor';
 import ContactPickerField from '../Contacts/ContactPickerField';
@@ -11,15 +13,12 @@ import ContactPickerField from '../Contacts/ContactPickerField';
 const REVISION_WARNING =
   'Saving a change returns this quote to draft, and the link you sent stops working.';
 
-const renderContact = form => (
-  <ContactPickerField form={form} name="contactId" label="Contact" />
-);
-
 const QuoteEditorScreen = ({ route }) => {
   const { quoteId = null, contactId = null } = route.params ?? {};
   const { taxRatePct } = useAccount();
   const today = useToday();
   const { data: quote } = useQuote(quoteId);
+  const { data: contact } = useContact(contactId);
   const saveDraft = useSaveDraft('quote');
   const reviseQuote = useReviseQuote();
 
@@ -42,7 +41,7 @@ const QuoteEditorScreen = ({ route }) => {
       record={quote}
       newFields={{
         contactId,
-        title: '',
+        title: suggestTitle(contact),
         notes: '',
         lines: [],
         taxRatePct,
@@ -50,7 +49,14 @@ const QuoteEditorScreen = ({ route }) => {
       }}
       draftKey={`quote:${quoteId ?? contactId ?? 'new'}`}
       warning={wasSent ? REVISION_WARNING : null}
-      renderContact={renderContact}
+      renderContact={form => (
+        <ContactPickerField
+          form={form}
+          name="contactId"
+          label="Contact"
+          isFixed={contactId !== null}
+        />
+      )}
       onSave={saveQuote}
     />
   );

@@ -58,7 +58,7 @@ const ReviewsScreen = ({ navigation }) => {
         message:
           'Mark a job complete, and we ask the customer for a review two hours later.',
         action: {
-          label: 'Open Calendar',
+          label: 'Open calendar',
           onPress: () => navigation.popTo('Tabs', { screen: 'Calendar' }),
         },
       }

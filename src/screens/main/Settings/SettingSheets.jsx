@@ -16,16 +16,22 @@ const useSettingForm = (schema, initialValues, onSaved) => {
   return useForm({
     schema,
     initialValues,
-    onSubmit: values => updateAccount.mutateAsync({ values }).then(onSaved),
+    onSubmit: async values => {
+      await updateAccount.mutateAsync({ values });
+      onSaved(values);
+    },
   });
 };
 
-export const TaxRateSheet = ({ onClose }) => {
+export const TaxRateSheet = ({ onSaved, onClose }) => {
   const { taxRatePct } = useAccount();
   const form = useSettingForm(
     taxRateFormSchema,
     { taxRatePct: String(taxRatePct) },
-    onClose,
+    values => {
+      onSaved?.(values);
+      onClose();
+    },
   );
   return (
     <FormSheet form={form} title="Tax rate" onClose={onClose}>

@@ -1,68 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { listChecklistSteps } from '../../../../functions/domain/pageChecklist';
 import Badge from '../../../components/Ui/Badge';
 import Panel from '../../../components/Ui/Panel';
-import Row from '../../../components/Ui/Row';
 import { usePageContent } from '../../../services/api/webPageApi';
-import { colors, tones } from '../../../theme';
+import ChecklistRow from './ChecklistRow';
 
 const COLLAPSED_STEP_COUNT = 3;
 
-const STEP_DISPLAY = {
-  headline: {
-    title: 'Add your trade and town',
-    hint: 'They are what people type into a search.',
-    route: 'PageDetails',
-  },
-  phone: {
-    title: 'Add your phone number',
-    hint: 'Visitors can then call you with one tap.',
-    route: 'PageDetails',
-    params: { focusField: 'phone' },
-  },
-  about: {
-    title: 'Say what you do',
-    hint: 'Two or three sentences are enough.',
-    route: 'PageDetails',
-    params: { focusField: 'about' },
-  },
-  pictures: {
-    title: 'Add a cover photo',
-    hint: 'You, your truck or your best job.',
-    route: 'PagePictures',
-  },
-  publish: {
-    title: 'Make your page public',
-    hint: 'Only you can see it now.',
-    route: 'PagePreview',
-  },
-  post: {
-    title: 'Post a finished job',
-    hint: 'Each job gets its own page for people to find.',
-    route: 'NewBroadcast',
-  },
-  review: {
-    title: 'Get your first review',
-    hint: 'Ask for one when you mark a job complete.',
-    route: 'Reviews',
-  },
-  qualification: {
-    title: 'Get a license or insurance verified',
-    hint: 'Send a photo of it to earn a badge.',
-    route: 'Qualifications',
-  },
-  google: {
-    title: 'Link your Google reviews',
-    hint: 'Customers can then review you there too.',
-    route: 'GoogleReviewLink',
-  },
-};
-
 const GetFoundPanel = ({ page }) => {
-  const navigation = useNavigation();
   const { data: content } = usePageContent();
   const [isExpanded, setIsExpanded] = useState(false);
   const steps = listChecklistSteps(page, content);
@@ -85,25 +30,9 @@ const GetFoundPanel = ({ page }) => {
         onPress: () => setIsExpanded(!isExpanded),
       }}
     >
-      {shownSteps.map(({ id, isDone }) => {
-        const { title, hint, route, params } = STEP_DISPLAY[id];
-        return (
-          <Row
-            key={id}
-            title={title}
-            subtitle={isDone ? 'Done' : hint}
-            leading={
-              isDone ? (
-                <CircleCheck color={tones.green.text} size={22} />
-              ) : (
-                <Circle color={colors.inputOutline} size={22} />
-              )
-            }
-            hasChevron
-            onPress={() => navigation.navigate(route, params)}
-          />
-        );
-      })}
+      {shownSteps.map(step => (
+        <ChecklistRow key={step.id} step={step} />
+      ))}
     </Panel>
   );
 };
