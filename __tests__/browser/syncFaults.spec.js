@@ -126,3 +126,34 @@ test.describe('with a note queued while the server is unreachable', () => {
     await expect(getText(page, 'All clear')).toBeVisible();
   });
 });
+
+test('a quote saved before the app is killed during Send does not return as a new one', async ({
+  page,
+  context,
+  account,
+}) => {
+  await account.createRecord('contacts', INES);
+  await account.createRecord('lineItems', { name: 'Labor' });
+  await signInAndFill(page, account);
+  await openContact(page);
+  await getButton(page, 'New quote').click();
+  await getField(page, 'Title').fill('Water heater');
+  for (const name of ['From library', /^Labor/, 'Done']) {
+    await getButton(page, name).click();
+  }
+  await context.route('**/command', () => {});
+  await Promise.all([
+    context.waitForEvent('request', request =>
+      request.url().endsWith('/command'),
+    ),
+    getButton(page, /^Send/).click(),
+  ]);
+
+  await page.reload();
+  await openContact(page);
+  await getButton(page, 'New quote').click();
+  await expect(getField(page, 'Title')).toHaveValue('');
+  expect(await account.queryRecords('quotes')).toMatchObject([
+    { title: 'Water heater' },
+  ]);
+});

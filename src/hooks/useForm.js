@@ -46,9 +46,11 @@ export const useForm = ({
     ...restoredDraft?.baseValues,
   });
 
+  const removeStoredDraft = () => drafts?.removeDraft(draftKey);
+
   const restartFrom = values => {
     // The screen may unmount before the effect below runs again.
-    drafts?.removeDraft(draftKey);
+    removeStoredDraft();
     baseValuesRef.current = values;
     setRestoredDraft(null);
     formik.resetForm({ values });
@@ -88,6 +90,7 @@ export const useForm = ({
   return {
     ...formik,
     hasRestoredDraft: restoredDraft !== null,
+    removeStoredDraft,
     discardDraft: () => restartFrom(openingValues),
   };
 };

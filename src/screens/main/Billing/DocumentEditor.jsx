@@ -85,6 +85,8 @@ const DocumentEditor = ({
         },
       });
       if (shouldSend) {
+        // Sending can be slow, and a form restored after a kill would become a second document.
+        await form.removeStoredDraft();
         // The draft is already saved, so a failed send still leaves the editor.
         await sendDocument(id, choice.channel).catch(showErrorToast);
       }
