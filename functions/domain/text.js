@@ -36,8 +36,9 @@ export const buildSlug = (text, maxLength = 60) =>
     .slice(0, maxLength)
     .replace(/^-|-$/g, '');
 
-/** Returns "1,250". */
-export const formatNumber = number => number.toLocaleString('en-US');
+/** Returns "1,250". Avoids `toLocaleString`, which builds a formatter on each call in Hermes. */
+export const formatNumber = integer =>
+  String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** Returns "1 note" or "3 notes". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
