@@ -77,7 +77,8 @@ const WebPageScreen = ({ navigation, page }) => {
 
 const styles = StyleSheet.create({
   statusCard: { gap: 2, paddingVertical: 6 },
-  cover: { aspectRatio: 2, marginTop: 10 },
+  // Without a width, Yoga subtracts the margin before it applies the aspect ratio.
+  cover: { width: '100%', aspectRatio: 2, marginTop: 10 },
 });
 
 export default withBusinessPage(WebPageScreen);
