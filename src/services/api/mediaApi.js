@@ -19,7 +19,7 @@ export const useImageUri = (key, { isPreview }) => {
     queryKey: queryKeys.external('imageUri', { key, isPreview }),
     queryFn: async () =>
       (await queue.findLocalUri(key)) ?? mediaStore.get(key, { isPreview }),
-    // The signal may return, or another device may finish the upload.
+    // The connection may return, or another device may finish the upload.
     refetchInterval: ({ state }) => !state.data && RELOAD_INTERVAL_MS,
   });
 };

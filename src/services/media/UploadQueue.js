@@ -30,7 +30,7 @@ export class UploadQueue extends Emitter {
     this.#options = { ...DEFAULT_OPTIONS, ...options };
   }
 
-  /** The queue is paused until this is called with true. Time offline uses up no retries. */
+  /** The queue is paused until this is called with true. No retry is counted while offline. */
   async setOnline(isOnline) {
     this.#isOnline = isOnline;
     await this.retryFailed();

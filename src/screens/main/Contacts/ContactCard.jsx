@@ -25,7 +25,7 @@ const ContactCard = ({ contact, excerpt, hasCallButton, onSelect }) => {
         <AppText variant="rowTitle" numberOfLines={2}>
           {contact.name}
         </AppText>
-        {/* Most of a book is customers, so only the others are marked. */}
+        {/* Most contacts are customers, so only the others are marked. */}
         {badge !== KIND_BADGES.customer && <Badge {...badge} />}
         <PendingBadge record={contact} />
       </WrappingRow>

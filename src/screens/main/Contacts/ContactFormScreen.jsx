@@ -40,7 +40,7 @@ const ContactForm = ({ navigation, contact, query }) => {
   });
 
   const [isExpanded, setIsExpanded] = useState(contact !== null);
-  // A draft or a pasted message can fill a folded field, and "Add a phone or email" names one.
+  // A draft or a pasted message can fill a collapsed field, and "Add a phone or email" names one.
   const isEmailNeeded = form.submitCount > 0 && form.values.phone === '';
   if (!isExpanded && (hasMoreDetails(form.values) || isEmailNeeded)) {
     setIsExpanded(true);

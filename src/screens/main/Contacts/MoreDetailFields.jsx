@@ -11,7 +11,7 @@ const SOURCE_OPTIONS = SUGGESTED_SOURCES.map(value => ({
   label: value,
 }));
 
-/** The part of the contact form that is folded away for a new lead. */
+/** The part of the contact form that is collapsed for a new lead. */
 const MoreDetailFields = ({ form }) => (
   <>
     <Card>

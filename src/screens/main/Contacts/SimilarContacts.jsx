@@ -29,7 +29,7 @@ const getAddLabel = (contact, values) => {
   return values.need || values.note ? 'Add this request to them' : null;
 };
 
-/** The people already in the book who match what is being typed into `form`. */
+/** The existing contacts that match the values of `form`. */
 const SimilarContacts = ({ form }) => {
   const navigation = useNavigation();
   const contacts = useSimilarContacts(form.values);
