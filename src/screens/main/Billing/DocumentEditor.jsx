@@ -25,12 +25,12 @@ import { useToday } from '../../../hooks/useToday';
 import { useSendDocument } from '../../../services/api/billingApi';
 import { createId } from '../../../utils/createId';
 import { showErrorToast } from '../../../utils/toast';
+import ContactPickerField from '../Contacts/ContactPickerField';
 import ChannelPicker from './ChannelPicker';
 import DeleteDraftButton from './DeleteDraftButton';
 import { closeEditor } from './documentRoutes';
 import EditorTotals from './EditorTotals';
 import LinesField from './LinesField';
-
 import { useChannelChoice } from './useChannelChoice';
 
 const buildFormValues = (schema, fields) => ({
@@ -48,7 +48,7 @@ const previewTotals = ({ lines, taxRatePct }) =>
 
 /**
  * Edits `record`, or a new document that starts from `newFields`. `onSave({id, values, baseValues})`
- * stores it. `renderContact(form)` draws the first field; `warning` is the text of an optional banner.
+ * stores it. `warning` is the text of an optional banner.
  */
 const DocumentEditor = ({
   kind,
@@ -56,7 +56,8 @@ const DocumentEditor = ({
   newFields,
   draftKey,
   warning,
-  renderContact,
+  contactLabel,
+  isContactFixed,
   onSave,
 }) => {
   const navigation = useNavigation();
@@ -127,7 +128,12 @@ const DocumentEditor = ({
     >
       {warning && !form.isSubmitting ? <Banner text={warning} /> : null}
       <Card>
-        {renderContact(form)}
+        <ContactPickerField
+          form={form}
+          name="contactId"
+          label={contactLabel}
+          isFixed={isContactFixed}
+        />
         <TextField
           form={form}
           name="title"

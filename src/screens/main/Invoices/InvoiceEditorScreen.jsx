@@ -3,12 +3,9 @@ import {
   isLiveInvoice,
 } from '../../../../functions/domain/billing/invoices';
 import { UserError } from '../../../../functions/domain/errors';
-import FieldFrame from '../../../components/Form/FieldFrame';
-import AppText from '../../../components/Ui/AppText';
 import MissingRecordScreen from '../../../components/Ui/MissingRecordScreen';
 import { useAccount } from '../../../context/AccountContext';
 import { useSaveDraft } from '../../../services/api/billingApi';
-import { useContact } from '../../../services/api/contactsApi';
 import { useInvoice, useJobInvoices } from '../../../services/api/invoicesApi';
 import { useJob } from '../../../services/api/jobsApi';
 import { useQuote } from '../../../services/api/quotesApi';
@@ -22,7 +19,6 @@ const InvoiceEditorScreen = ({ route }) => {
   const { data: job } = useJob(jobId);
   const { data: jobInvoices } = useJobInvoices(jobId);
   const { data: quote } = useQuote(job?.quoteId);
-  const { data: contact } = useContact((invoice ?? job)?.contactId);
   const saveDraft = useSaveDraft('invoice');
 
   if (!invoice && !job) {
@@ -49,11 +45,8 @@ const InvoiceEditorScreen = ({ route }) => {
           ? 'This job already has an invoice.'
           : null
       }
-      renderContact={() => (
-        <FieldFrame label="Bill to">
-          <AppText variant="rowTitle">{contact?.name}</AppText>
-        </FieldFrame>
-      )}
+      contactLabel="Bill to"
+      isContactFixed
       onSave={saveInvoice}
     />
   );

@@ -8,7 +8,6 @@ import { useSaveDraft } from '../../../services/api/billingApi';
 import { useContact } from '../../../services/api/contactsApi';
 import { useQuote, useReviseQuote } from '../../../services/api/quotesApi';
 import DocumentEditor from '../Billing/DocumentEditor';
-import ContactPickerField from '../Contacts/ContactPickerField';
 
 const REVISION_WARNING =
   'Saving a change returns this quote to draft, and the link you sent stops working.';
@@ -49,14 +48,8 @@ const QuoteEditorScreen = ({ route }) => {
       }}
       draftKey={`quote:${quoteId ?? contactId ?? 'new'}`}
       warning={wasSent ? REVISION_WARNING : null}
-      renderContact={form => (
-        <ContactPickerField
-          form={form}
-          name="contactId"
-          label="Contact"
-          isFixed={contactId !== null}
-        />
-      )}
+      contactLabel="Contact"
+      isContactFixed={contactId !== null}
       onSave={saveQuote}
     />
   );
