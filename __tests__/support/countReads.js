@@ -1,26 +1,29 @@
-import { Firestore, Query } from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
-/** Returns the billable document reads that this process makes, outside transactions, during `task`. */
+// DocumentReference.get also goes through Firestore.getAll.
+const READ_METHODS = [
+  [Firestore.prototype, 'getAll'],
+  [Query.prototype, 'get'],
+  [Transaction.prototype, 'get'],
+  [Transaction.prototype, 'getAll'],
+].map(([prototype, name]) => ({ prototype, name, method: prototype[name] }));
+
+/** Returns the billable document reads that this process makes during `task`. An empty query costs one. */
 export const countReads = async task => {
-  const { getAll } = Firestore.prototype;
-  const { get } = Query.prototype;
   let readCount = 0;
-  // DocumentReference.get also goes through getAll.
-  Firestore.prototype.getAll = async function (...args) {
-    const snapshots = await getAll.apply(this, args);
-    readCount += snapshots.length;
-    return snapshots;
-  };
-  Query.prototype.get = async function () {
-    const snapshot = await get.call(this);
-    readCount += Math.max(1, snapshot.size);
-    return snapshot;
-  };
+  for (const { prototype, name, method } of READ_METHODS) {
+    prototype[name] = async function (...args) {
+      const result = await method.apply(this, args);
+      readCount += Math.max(1, result.length ?? result.size ?? 1);
+      return result;
+    };
+  }
   try {
     await task();
     return readCount;
   } finally {
-    Firestore.prototype.getAll = getAll;
-    Query.prototype.get = get;
+    for (const { prototype, name, method } of READ_METHODS) {
+      prototype[name] = method;
+    }
   }
 };

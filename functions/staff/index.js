@@ -1,9 +1,5 @@
-import { Command } from 'commander';
 import { createContext } from '../context.js';
-import { registerAccountCommands } from './accountCommands.js';
-import { registerContactCommands } from './contactCommands.js';
-import { registerQualificationCommands } from './qualificationCommands.js';
-import { registerSupportCommands } from './supportCommands.js';
+import { createStaffProgram } from './program.js';
 
 // Created on demand, so that commands which use no server need no settings.
 let context;
@@ -12,16 +8,8 @@ const getContext = () => {
   return context;
 };
 
-const program = new Command('staff').description(
-  "Curbcard's tool for support staff",
-);
-registerAccountCommands(program, getContext);
-registerContactCommands(program, getContext);
-registerQualificationCommands(program, getContext);
-registerSupportCommands(program, getContext);
-
 try {
-  await program.parseAsync();
+  await createStaffProgram(getContext).parseAsync();
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;
