@@ -40,9 +40,13 @@
         display: flex;
         height: 100%;
       }
-      /* As on a phone, the controls of a covered screen cannot take focus. */
-      [aria-hidden='true'] :is(a, button, input, textarea, [tabindex]) {
-        visibility: hidden;
+      /* As on a phone, a covered screen is not laid out or painted and cannot take focus. */
+      [aria-hidden='true']:has(button) {
+        content-visibility: hidden;
+      }
+      /* Inheriting `none` from the navigator would restyle every element of that screen. */
+      [aria-hidden='true']:has(button) > * {
+        pointer-events: auto;
       }
       @media (min-width: 600px) {
         body {
