@@ -1,5 +1,6 @@
 import FullScreenState from '../components/Ui/FullScreenState';
 import { AccountContext } from '../context/AccountContext';
+import { TodayProvider } from '../context/TodayContext';
 import { UploadProvider } from '../context/UploadContext';
 import CallOutcomePrompt from '../screens/main/Contacts/CallOutcomePrompt';
 import { useAccountRecord } from '../services/api/accountApi';
@@ -18,10 +19,12 @@ const SignedInStack = () => {
   }
   return (
     <AccountContext value={account}>
-      <UploadProvider>
-        <RouteStack routes={SIGNED_IN_ROUTES} />
-        <CallOutcomePrompt />
-      </UploadProvider>
+      <TodayProvider>
+        <UploadProvider>
+          <RouteStack routes={SIGNED_IN_ROUTES} />
+          <CallOutcomePrompt />
+        </UploadProvider>
+      </TodayProvider>
     </AccountContext>
   );
 };
