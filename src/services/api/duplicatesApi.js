@@ -3,6 +3,7 @@ import { HISTORY_COLLECTIONS } from '../../../functions/domain/contacts/history'
 import { MAX_ITEMS } from '../../../functions/domain/limits';
 import { buildUpdateChange } from '../../../functions/domain/sync/changes';
 import { findDuplicates } from '../../../functions/domain/transfer/findDuplicates';
+import { yieldToEventLoop } from '../../../functions/domain/transfer/slices';
 import { useAccountData } from '../../context/SessionContext';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -18,7 +19,11 @@ export const useDuplicates = () => {
   const { data, error, isPending, refetch } = useQuery({
     ...UNCACHED_QUERY_OPTIONS,
     queryKey: queryKeys.records(['contacts'], 'duplicates'),
-    queryFn: () => findDuplicates(records.listRecords('contacts')),
+    queryFn: async () => {
+      // Lets the screen appear before the first slice of the search.
+      await yieldToEventLoop();
+      return findDuplicates(records.listRecords('contacts'));
+    },
     enabled: useIsFilled(),
   });
   return { rows: data ?? [], error, isLoading: isPending, retry: refetch };
