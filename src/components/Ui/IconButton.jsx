@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
+import AppIcon from './AppIcon';
 import Touchable from './Touchable';
 
 /** `variant` is plain, outline, tinted or primary. `label` is the accessible name. */
 const IconButton = ({
   label,
-  icon: Icon,
+  icon,
   variant = 'plain',
   onPress,
   style,
@@ -17,7 +18,8 @@ const IconButton = ({
     style={[styles.base, styles[variant], style]}
     {...touchableProps}
   >
-    <Icon
+    <AppIcon
+      icon={icon}
       size={20}
       color={variant === 'primary' ? colors.onAccent : colors.accent}
     />

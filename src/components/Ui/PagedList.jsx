@@ -3,6 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import EmptyState from './EmptyState';
 import LoadState from './LoadState';
 
+// FlashList's default on phones. Explicit, because `undefined` does not restore it after an override.
+const DRAW_DISTANCE = 250;
+// By default the first screenful is rendered and measured two rows at a time.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
+
 const getRowId = row => row.id;
 
 const Separator = () => <View style={styles.separator} />;
@@ -18,6 +23,8 @@ const PagedList = ({ list, renderRow, empty, header, ...flashListProps }) => {
       data={rows}
       keyExtractor={getRowId}
       renderItem={({ item }) => renderRow(item)}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE, colors, fonts } from '../../theme';
+import AppIcon from './AppIcon';
 import IconButton from './IconButton';
 
 const MAX_QUERY_LENGTH = 200;
@@ -10,7 +11,7 @@ const MAX_QUERY_LENGTH = 200;
 const SearchBox = ({ value, onChangeText, placeholder = 'Search', action }) => (
   <View style={styles.row}>
     <View style={styles.box}>
-      <Search color={colors.secondaryText} size={18} />
+      <AppIcon icon={Search} color={colors.secondaryText} size={18} />
       <TextInput
         aria-label="Search"
         value={value}

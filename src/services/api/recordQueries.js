@@ -1,10 +1,11 @@
 // The building blocks of each feature's query hooks. Screens use the features' named hooks.
+import { useNavigation } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { compareNewestFirst } from '../../../functions/domain/arrays';
 import { useAccountData } from '../../context/SessionContext';
 import { fetchPage, readLocalPage, shouldPageLocally } from '../sync/paging';
@@ -34,6 +35,26 @@ export const useRecordQuery = ({
     initialData: queryFn,
     enabled,
   });
+};
+
+/**
+ * Like `useRecordQuery`, for a costly `select`. Changes made while its screen is covered apply
+ * on return. `useIsFocused` would instead re-render the screen as the next one opens.
+ */
+export const useFocusedRecordQuery = options => {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      navigation.addListener('focus', () =>
+        queryClient.refetchQueries({
+          predicate: ({ state }) => state.isInvalidated,
+          fetchStatus: 'idle',
+        }),
+      ),
+    [navigation, queryClient],
+  );
+  return useRecordQuery({ ...options, enabled: () => navigation.isFocused() });
 };
 
 /** `data` is the record, or null when it does not exist on this device. */

@@ -9,7 +9,11 @@ import {
   getSearchIndex,
 } from '../sync/search/SearchIndex';
 import { parseTerms } from '../sync/search/terms';
-import { useRecordPages, useRecordQuery } from './recordQueries';
+import {
+  useFocusedRecordQuery,
+  useRecordPages,
+  useRecordQuery,
+} from './recordQueries';
 import { useIsFilled } from './syncApi';
 
 const WARM_UP_DELAY_MS = 1000;
@@ -38,7 +42,6 @@ const useIsIndexing = isNeeded => {
 /**
  * Returns the `list` of contacts that `PagedList` takes, plus `isPartial` while some contacts cannot
  * be searched yet. `order` is name or activity; a null `kind`, `stage` or `source` accepts any.
- * Unless `isVisible`, a change to the records does not run the search again.
  */
 export const useContactSearch = ({
   query,
@@ -47,7 +50,6 @@ export const useContactSearch = ({
   stage = null,
   source = null,
   archived = false,
-  isVisible = true,
 }) => {
   const filterParams = { kind, stage, source, archived };
   const filter = contact =>
@@ -71,10 +73,9 @@ export const useContactSearch = ({
     collection: 'contacts',
     filter,
   });
-  const { data: results } = useRecordQuery({
+  const { data: results } = useFocusedRecordQuery({
     name: 'contactSearch',
     params: { searchKey, rowCount, isIndexing },
-    enabled: isVisible,
     collections: usesIndex ? SEARCHED_COLLECTIONS : [],
     select: records => {
       if (!usesIndex) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import Banner from '../../../components/Ui/Banner';
 import PagedList from '../../../components/Ui/PagedList';
@@ -8,12 +7,13 @@ import {
 } from '../../../services/api/searchApi';
 import ContactCard from './ContactCard';
 
-// A keystroke replaces every rendered row, so few are rendered off screen.
-const SEARCH_DRAW_DISTANCE = 50;
+// A keystroke replaces every rendered row, pooled ones included, so few are kept off screen.
+const SEARCH_LIST_PROPS = { drawDistance: 30 };
+const MAX_POOLED_ROW_COUNT = 1;
 
 /** The contacts that match `search`; see `useContactSearch`. Rows re-render unless `onSelect` is stable. */
 const ContactList = ({ search, empty, hasCallButtons = false, onSelect }) => {
-  const list = useContactSearch({ ...search, isVisible: useIsFocused() });
+  const list = useContactSearch(search);
   const getExcerpt = useExcerptFinder(search.query);
   const listRef = useRef(null);
 
@@ -26,7 +26,8 @@ const ContactList = ({ search, empty, hasCallButtons = false, onSelect }) => {
     <PagedList
       ref={listRef}
       list={list}
-      drawDistance={search.query ? SEARCH_DRAW_DISTANCE : undefined}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
+      {...(search.query !== '' && SEARCH_LIST_PROPS)}
       header={
         list.isPartial && (
           <Banner
