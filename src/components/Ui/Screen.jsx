@@ -9,6 +9,9 @@ import Header from '../Header/Header';
 import InputScrollView from './InputScrollView';
 import SyncBanner from './SyncBanner';
 
+// A separate component, so that losing focus does not re-render the screen's frame.
+const FocusedSyncBanner = () => useIsFocused() && <SyncBanner />;
+
 /**
  * The frame of every screen: safe areas, header, sync banner and keyboard avoidance.
  * `toolbar` is a white strip under the header; `footer` stays above the keyboard.
@@ -27,7 +30,6 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isSignedIn = useAccountData() !== undefined;
-  const isFocused = useIsFocused();
   const bottomInset = isTab ? 0 : insets.bottom;
 
   return (
@@ -47,7 +49,7 @@ const Screen = ({
           />
         ) : null}
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-        {isSignedIn && isFocused && <SyncBanner />}
+        {isSignedIn && <FocusedSyncBanner />}
         {isScrollable ? (
           <InputScrollView
             ref={scrollRef}
