@@ -98,7 +98,7 @@ test.describe('with 60 contacts', () => {
         },
       );
       visibleNames.forEach(name => names.add(name));
-      return [...names];
+      return [...names].sort();
     };
     await expect.poll(collectNames, { intervals: [100] }).toEqual(NAMES);
   };
