@@ -45,6 +45,21 @@ test('acceptance check 3: a name alone is refused, and saves with a phone', asyn
   await expect(getButton(page, '(303) 555-0142')).toBeVisible();
 });
 
+test('a refused save scrolls to the invalid field', async ({
+  page,
+  account,
+}) => {
+  await openNewLeadForm(page, account);
+  await getButton(page, 'Email, address and source').click();
+  await getButton(page, 'Add another email').click();
+  await getField(page, 'Email 2').fill('ines@');
+  await getField(page, 'Phone').fill(INES.phone);
+  await getField(page, 'Name').fill(INES.name);
+  await expect(getField(page, 'Email 2')).not.toBeInViewport();
+  await getButton(page, 'Save').click();
+  await expect(getField(page, 'Email 2')).toBeInViewport();
+});
+
 test('the Paste button fills the form from a text message', async ({
   page,
   context,

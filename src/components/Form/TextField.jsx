@@ -5,6 +5,7 @@ import FieldFrame from './FieldFrame';
 import { getFieldState } from './getFieldState';
 import { inputStyles } from './inputStyles';
 import { useAutoFocus } from './useAutoFocus';
+import { useFocusOnError } from './useFocusOnError';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -37,6 +38,7 @@ const TextField = ({
   const { value, error, setValue } = getFieldState(form, name);
   const inputRef = useRef(null);
   const focusesOnMount = useAutoFocus(inputRef, autoFocus);
+  useFocusOnError(inputRef, form, name);
   useImperativeHandle(ref, () => inputRef.current);
 
   return (
