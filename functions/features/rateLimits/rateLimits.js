@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
+import pLimit from 'p-limit';
 import { HOUR_MS } from '../../domain/dates.js';
 
 /**
@@ -23,27 +24,50 @@ export const getClientAddress = (request, { trustedProxyCount }) => {
     : address.toString();
 };
 
+const queuesByKey = new Map();
+
+/** Runs the tasks of one `key` one at a time in this process. */
+const runSerially = async (key, task) => {
+  const queue = queuesByKey.get(key) ?? { run: pLimit(1), taskCount: 0 };
+  queuesByKey.set(key, queue);
+  queue.taskCount += 1;
+  try {
+    return await queue.run(task);
+  } finally {
+    queue.taskCount -= 1;
+    if (queue.taskCount === 0) {
+      queuesByKey.delete(key);
+    }
+  }
+};
+
 /**
  * Counts one use of `key` in the current hour and returns false past `limitPerHour`.
- * It takes no lock, so excess traffic is refused with one read and blocks no other request.
+ * It takes no Firestore lock, so each further server instance can let one extra use through.
  */
 export const consumeRateLimit = async (context, key, limitPerHour) => {
   const windowIndex = Math.floor(context.getNow() / HOUR_MS);
   const reference = context.firestore
     .collection('rateLimits')
     .doc(hash('sha256', `${windowIndex}:${key}`));
-  const readCount = async () => (await reference.get()).get('count') ?? 0;
+  const isExhausted = async () =>
+    ((await reference.get()).get('count') ?? 0) >= limitPerHour;
 
-  if ((await readCount()) >= limitPerHour) {
+  // Checked before the queue too, so that excess traffic is refused without waiting.
+  if (await isExhausted()) {
     return false;
   }
-  await reference.set(
-    {
-      count: FieldValue.increment(1),
-      expiresAt: Timestamp.fromMillis((windowIndex + 1) * HOUR_MS),
-    },
-    { merge: true },
-  );
-  // Concurrent requests can all pass the first check.
-  return (await readCount()) <= limitPerHour;
+  return runSerially(key, async () => {
+    if (await isExhausted()) {
+      return false;
+    }
+    await reference.set(
+      {
+        count: FieldValue.increment(1),
+        expiresAt: Timestamp.fromMillis((windowIndex + 1) * HOUR_MS),
+      },
+      { merge: true },
+    );
+    return true;
+  });
 };
