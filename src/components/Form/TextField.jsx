@@ -32,7 +32,6 @@ const TextField = ({
   isRequired,
   hint,
   accessory,
-  style,
   ...inputProps
 }) => {
   const { value, error, setValue } = getFieldState(form, name);
@@ -42,13 +41,7 @@ const TextField = ({
   useImperativeHandle(ref, () => inputRef.current);
 
   return (
-    <FieldFrame
-      label={label}
-      isRequired={isRequired}
-      hint={hint}
-      error={error}
-      style={style}
-    >
+    <FieldFrame label={label} isRequired={isRequired} hint={hint} error={error}>
       <View style={[inputStyles.box, error && inputStyles.invalid]}>
         <TextInput
           ref={inputRef}

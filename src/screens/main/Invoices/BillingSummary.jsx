@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Send from 'lucide-react-native/icons/send';
 import { formatMoney } from '../../../../functions/domain/money';
+import { formatNumber } from '../../../../functions/domain/text';
 import AppText from '../../../components/Ui/AppText';
 import Avatar from '../../../components/Ui/Avatar';
 import Panel from '../../../components/Ui/Panel';
@@ -13,9 +14,7 @@ const SummaryRow = ({ icon, count, ...rowProps }) => (
   <Row
     hasChevron
     leading={<Avatar icon={icon} />}
-    trailing={
-      <AppText variant="title">{count.toLocaleString('en-US')}</AppText>
-    }
+    trailing={<AppText variant="title">{formatNumber(count)}</AppText>}
     {...rowProps}
   />
 );

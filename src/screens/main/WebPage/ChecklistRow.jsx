@@ -60,7 +60,6 @@ const ChecklistRow = ({ step: { id, isDone } }) => {
   const { title, hint, route, params } = STEP_DISPLAY[id];
   return (
     <Row
-      key={id}
       title={title}
       subtitle={isDone ? 'Done' : hint}
       leading={
