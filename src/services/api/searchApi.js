@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { getSourceKey } from '../../../functions/domain/contacts/sources';
 import { useAccountData } from '../../context/SessionContext';
+import { buildContactIndexes } from '../sync/buildContactIndexes';
 import { PAGE_SIZE } from '../sync/paging';
 import { findExcerpt } from '../sync/search/contactText';
 import { findSimilarContacts } from '../sync/search/findSimilarContacts';
@@ -20,11 +21,14 @@ const WARM_UP_DELAY_MS = 1000;
 
 const subscribeToNothing = () => () => {};
 
-/** Builds the index shortly after the first screen is drawn. */
+/** Builds the contact indexes shortly after the first screen is drawn. */
 export const useSearchWarmUp = () => {
   const { records } = useAccountData();
   useEffect(() => {
-    const timer = setTimeout(() => getSearchIndex(records), WARM_UP_DELAY_MS);
+    const timer = setTimeout(
+      () => buildContactIndexes(records),
+      WARM_UP_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [records]);
 };
