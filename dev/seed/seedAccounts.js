@@ -13,7 +13,7 @@ export const LOGINS = JSON.parse(
 );
 
 /** Fills `account`, an AccountDriver, with the sample business. */
-export const seedSampleBusiness = async account => {
+const seedSampleBusiness = async account => {
   for (const seedFeature of [
     seedContacts,
     seedWebsite,
