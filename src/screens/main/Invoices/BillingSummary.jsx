@@ -9,15 +9,22 @@ import Avatar from '../../../components/Ui/Avatar';
 import Panel from '../../../components/Ui/Panel';
 import Row from '../../../components/Ui/Row';
 import { useBillingSummary } from '../../../services/api/billingApi';
+import { useIsFilled } from '../../../services/api/syncApi';
 
-const SummaryRow = ({ icon, count, ...rowProps }) => (
-  <Row
-    hasChevron
-    leading={<Avatar icon={icon} />}
-    trailing={<AppText variant="title">{formatNumber(count)}</AppText>}
-    {...rowProps}
-  />
-);
+const SummaryRow = ({ icon, count, subtitle, ...rowProps }) => {
+  const isFilled = useIsFilled();
+  return (
+    <Row
+      hasChevron
+      subtitle={isFilled ? subtitle : 'Still loading…'}
+      leading={<Avatar icon={icon} />}
+      trailing={
+        isFilled && <AppText variant="title">{formatNumber(count)}</AppText>
+      }
+      {...rowProps}
+    />
+  );
+};
 
 const BillingSummary = () => {
   const navigation = useNavigation();
