@@ -12,20 +12,24 @@ self.addEventListener('install', event => {
   event.waitUntil(caches.open(CACHE_NAME).then(cache => cache.addAll(PATHS)));
 });
 
-const fetchAndCache = async request => {
+// An unchanged file is served from the cache, which also holds a script's compiled code.
+const fetchAndCache = async path => {
   const cache = await caches.open(CACHE_NAME);
-  try {
-    const response = await fetch(request);
-    cache.put(request, response.clone());
-    return response;
-  } catch {
-    return cache.match(request, { ignoreSearch: true });
+  const [cached, head] = await Promise.all([
+    cache.match(path),
+    fetch(path, { method: 'HEAD', cache: 'no-store' }).catch(() => null),
+  ]);
+  if (!head || head.headers.get('ETag') === cached?.headers.get('ETag')) {
+    return cached;
   }
+  const response = await fetch(path);
+  cache.put(path, response.clone());
+  return response;
 };
 
 self.addEventListener('fetch', event => {
   const url = new URL(event.request.url);
   if (url.origin === self.location.origin && PATHS.includes(url.pathname)) {
-    event.respondWith(fetchAndCache(event.request));
+    event.respondWith(fetchAndCache(url.pathname));
   }
 });

@@ -12,6 +12,7 @@ const createBundler = isProduction =>
     minify: isProduction,
     jsx: 'automatic',
     alias: { 'react-native': 'react-native-web' },
+    mainFields: ['browser', 'module', 'main'],
     // The libraries ship their own .web.js files.
     resolveExtensions: ['.web.js', '.js', '.jsx', '.json'],
     loader: { '.js': 'jsx', '.png': 'dataurl' },
