@@ -96,6 +96,8 @@ export const startChildProcess = ({
       );
       await exited;
       clearTimeout(timer);
+      // The Firebase CLI can exit and leave its function discovery process running.
+      sendSignal(-child.pid, 'SIGKILL');
     },
   };
 };
