@@ -1,5 +1,5 @@
 import { contactSchema } from '../../../functions/domain/contacts/schema.js';
-import { forEachInSlices } from '../../../functions/domain/transfer/slices.js';
+import { forEachInSlices } from '../../../functions/domain/slices.js';
 import {
   buildCard,
   buildContact,

@@ -1,5 +1,5 @@
 import { compareOldestFirst, groupBy } from '../arrays.js';
-import { mapInSlices } from './slices.js';
+import { mapInSlices } from '../slices.js';
 import { writeCsv } from './writeCsv.js';
 import { writeVcard } from './writeVcard.js';
 

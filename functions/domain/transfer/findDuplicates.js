@@ -1,5 +1,5 @@
 import { getContactKeys } from './personKeys.js';
-import { forEachInSlices } from './slices.js';
+import { forEachInSlices } from '../slices.js';
 
 // A value that more contacts share is an office line or a common name, not evidence.
 const MAX_SHARED_COUNT = 3;

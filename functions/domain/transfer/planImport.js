@@ -18,7 +18,7 @@ import {
 import { addText } from './entries.js';
 import { formatExtras, splitNoteBody } from './noteText.js';
 import { buildPersonKeys, getContactKeys } from './personKeys.js';
-import { forEachInSlices, mapInSlices } from './slices.js';
+import { forEachInSlices, mapInSlices } from '../slices.js';
 
 const listEntryKeys = ({ name, phones, emails }) =>
   buildPersonKeys(getNameKey(name), [

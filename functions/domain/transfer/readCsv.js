@@ -3,7 +3,7 @@ import { UserError } from '../errors.js';
 import { cleanCell, isContactDetail } from './cellValues.js';
 import { recognizeColumns } from './columns.js';
 import { recognizeHeading } from './headings.js';
-import { forEachInSlices, yieldToEventLoop } from './slices.js';
+import { forEachInSlices, yieldToEventLoop } from '../slices.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 100000;

@@ -1,4 +1,4 @@
-import { forEachInSlices } from './slices.js';
+import { forEachInSlices } from '../slices.js';
 import { readCardEntry } from './vcardEntries.js';
 import { createPropertyParser, isQuotedPrintable } from './vcardProperties.js';
 

@@ -1,7 +1,7 @@
 import { splitIntoBatches } from '../arrays.js';
 import { MAX_LENGTH } from '../limits.js';
 import { truncateText } from '../text.js';
-import { yieldToEventLoop } from './slices.js';
+import { yieldToEventLoop } from '../slices.js';
 
 const CONTACTS_PER_BATCH = 200;
 

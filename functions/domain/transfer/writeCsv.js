@@ -4,7 +4,7 @@ import { listEmails, listLocations, listPhones } from '../contacts/details.js';
 import { APP_FIELDS } from './appFields.js';
 import { FORMULA_PATTERN } from './cellValues.js';
 import { serializeNotes } from './noteText.js';
-import { mapInSlices } from './slices.js';
+import { mapInSlices } from '../slices.js';
 
 const ROWS_PER_BATCH = 50;
 

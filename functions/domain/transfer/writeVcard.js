@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { listEmails, listLocations, listPhones } from '../contacts/details.js';
 import { APP_FIELDS } from './appFields.js';
 import { serializeNotes } from './noteText.js';
-import { mapInSlices } from './slices.js';
+import { mapInSlices } from '../slices.js';
 import { getExtensionName } from './vcardProperties.js';
 
 const TYPES_BY_LABEL = new Map([

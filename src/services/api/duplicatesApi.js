@@ -3,7 +3,7 @@ import { HISTORY_COLLECTIONS } from '../../../functions/domain/contacts/history'
 import { MAX_ITEMS } from '../../../functions/domain/limits';
 import { buildUpdateChange } from '../../../functions/domain/sync/changes';
 import { findDuplicates } from '../../../functions/domain/transfer/findDuplicates';
-import { yieldToEventLoop } from '../../../functions/domain/transfer/slices';
+import { yieldToEventLoop } from '../../../functions/domain/slices';
 import { useAccountData } from '../../context/SessionContext';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { queryKeys } from './queryKeys';

@@ -1,5 +1,5 @@
 import { HISTORY_COLLECTIONS } from '../../../functions/domain/contacts/history';
-import { yieldToEventLoop } from '../../../functions/domain/transfer/slices';
+import { yieldToEventLoop } from '../../../functions/domain/slices';
 import { readLocalPage } from './paging';
 import { getSearchIndex } from './search/SearchIndex';
 
